@@ -1,0 +1,54 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@reduxjs/toolkit',
+  'immer',
+  'lucide-react-native',
+  'react-redux',
+  'standard-navigation',
+];
+
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@test/(.*)$': '<rootDir>/test/$1',
+};
+
+// Modules below the UI have no platform-specific code, so their tests run once, in plain Node.
+const NODE_TEST_PATTERN = '<rootDir>/(src/(domain|storage|services)|test/services|scripts|dev)/';
+const BROWSER_TEST_PATTERN = '<rootDir>/test/browser/';
+
+function createPhoneProject(platformName) {
+  return {
+    displayName: platformName,
+    preset: `jest-expo/${platformName}`,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    moduleNameMapper,
+    setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupPhone.js'],
+    testMatch: ['**/*.test.js'],
+    testPathIgnorePatterns: ['/node_modules/', NODE_TEST_PATTERN, BROWSER_TEST_PATTERN],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      moduleNameMapper,
+      setupFilesAfterEnv: ['<rootDir>/test/support/setupPropertyTests.js'],
+      testMatch: [
+        '<rootDir>/src/(domain|storage|services)/**/*.test.js',
+        '<rootDir>/(test/services|scripts|dev)/**/*.test.js',
+      ],
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
