@@ -1,0 +1,29 @@
+import {
+  completeOnboarding,
+  getPlanBasis,
+  getProfile,
+  saveCustomTargets,
+  saveProfileDetails,
+  saveUnits,
+} from '@/services/profile';
+import { baseApi, defineRead, defineWrite, TAGS } from './baseApi';
+
+export const profileApi = baseApi.injectEndpoints({
+  endpoints: (builder) => ({
+    getProfile: defineRead(builder, getProfile, [TAGS.profile]),
+    getPlanBasis: defineRead(builder, getPlanBasis, [TAGS.measurements, TAGS.targets]),
+    completeOnboarding: defineWrite(builder, completeOnboarding, Object.values(TAGS)),
+    saveProfileDetails: defineWrite(builder, saveProfileDetails, [TAGS.profile, TAGS.targets]),
+    saveCustomTargets: defineWrite(builder, saveCustomTargets, [TAGS.profile, TAGS.targets]),
+    saveUnits: defineWrite(builder, saveUnits, [TAGS.profile]),
+  }),
+});
+
+export const {
+  useGetProfileQuery,
+  useGetPlanBasisQuery,
+  useCompleteOnboardingMutation,
+  useSaveProfileDetailsMutation,
+  useSaveCustomTargetsMutation,
+  useSaveUnitsMutation,
+} = profileApi;
