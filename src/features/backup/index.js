@@ -1,0 +1,3 @@
+export const BackupReminder = () => null;
+export const ImportBackupScreen = () => null;
+export const backupScreens = {};

@@ -1,0 +1,3 @@
+export const FlexNotice = () => null;
+export const PlanFlexLink = () => null;
+export const flexScreens = {};

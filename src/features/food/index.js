@@ -1,0 +1,3 @@
+export const FoodScreen = () => null;
+export const UsualFoodsRow = () => null;
+export const foodScreens = {};

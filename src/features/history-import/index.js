@@ -1,0 +1,2 @@
+export const ImportHistoryLink = () => null;
+export const historyImportScreens = {};

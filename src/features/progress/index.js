@@ -1,0 +1,4 @@
+export const ProgressScreen = () => null;
+export const WeightTrendCard = () => null;
+export const MaintenanceOffer = () => null;
+export const progressScreens = {};

@@ -1,0 +1,3 @@
+export const ReviewBanner = () => null;
+export const ReviewGenerator = () => null;
+export const reviewScreens = {};

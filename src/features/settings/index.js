@@ -1,0 +1,2 @@
+export const MoreScreen = () => null;
+export const settingsScreens = {};

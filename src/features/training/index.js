@@ -1,0 +1,3 @@
+export const TrainingScreen = () => null;
+export const TodayWorkoutCard = () => null;
+export const trainingScreens = {};

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from '@/shared/components/Text';
+import { Touchable } from '@/shared/components/Touchable';
+import { colors, spacing } from '@/shared/theme';
+
+const ICON_SIZE = 22;
+
+export function TabBar({ tabs, selectedIndex, onSelect }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {tabs.map(({ name, title, icon: Icon }, index) => {
+        const isSelected = index === selectedIndex;
+        const color = isSelected ? colors.text : colors.label;
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-label={title}
+            aria-selected={isSelected}
+            onPress={() => onSelect(name)}
+            style={styles.tab}
+          >
+            <Icon color={color} size={ICON_SIZE} />
+            <Text variant="tabLabel" color={color}>
+              {title}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    backgroundColor: colors.card,
+    borderTopColor: colors.outline,
+    borderTopWidth: 1,
+    flexDirection: 'row',
+  },
+  tab: { alignItems: 'center', flex: 1, gap: 3, paddingBottom: 6, paddingTop: spacing.sm },
+});

@@ -1,0 +1,81 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+const EXPORT_DIRECTORY_NAME = 'exports';
+const PICKER_COPY_DIRECTORY_NAME = 'DocumentPicker';
+const PICKER_CANCELLED_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
+
+function deleteIfPresent(fileOrDirectory) {
+  if (fileOrDirectory.exists) {
+    fileOrDirectory.delete();
+  }
+}
+
+/** Returns `name`, or "name (2).ext" and so on, because iOS throws on an existing name. */
+function findUnusedName(directory, name) {
+  const usedNames = new Set(directory.list().map((entry) => entry.name));
+  let unusedName = name;
+  for (let copyNumber = 2; usedNames.has(unusedName); copyNumber += 1) {
+    unusedName = name.replace(/(\.\w+)$/, ` (${copyNumber})$1`);
+  }
+  return unusedName;
+}
+
+async function pickDirectory() {
+  try {
+    return await Directory.pickDirectoryAsync();
+  } catch (error) {
+    if (PICKER_CANCELLED_CODES.includes(error.code)) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+// An output file is `{ name, mimeType, text }`.
+export const files = {
+  /** Resolves with `{ name, sizeBytes, readText(), deleteCopy() }`, or null when cancelled. */
+  async pickFile() {
+    // Android providers label JSON and CSV files unpredictably, so no type is filtered out.
+    const { canceled, assets } = await getDocumentAsync({ type: '*/*' });
+    if (canceled) {
+      return null;
+    }
+    const copy = new File(assets[0].uri);
+    return {
+      name: assets[0].name,
+      sizeBytes: copy.size,
+      readText: () => copy.text(),
+      deleteCopy: () => deleteIfPresent(copy),
+    };
+  },
+
+  /** Resolves the same way whether the user shared or cancelled. */
+  async shareFile({ name, mimeType, text }) {
+    // The receiver may read the file later, so it is kept until the next export.
+    const exportDirectory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
+    deleteIfPresent(exportDirectory);
+    exportDirectory.create();
+    const file = new File(exportDirectory, name);
+    file.write(text);
+    await shareAsync(file.uri, { mimeType });
+  },
+
+  /** Resolves with true once every file is written, or false when the user cancelled. */
+  async saveFilesToDirectory(outputFiles) {
+    const directory = await pickDirectory();
+    if (!directory) {
+      return false;
+    }
+    for (const { name, mimeType, text } of outputFiles) {
+      directory.createFile(findUnusedName(directory, name), mimeType).write(text);
+    }
+    return true;
+  },
+
+  async clearCache() {
+    deleteIfPresent(new Directory(Paths.cache, EXPORT_DIRECTORY_NAME));
+    deleteIfPresent(new Directory(Paths.cache, PICKER_COPY_DIRECTORY_NAME));
+  },
+};
