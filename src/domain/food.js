@@ -1,0 +1,48 @@
+import sumBy from 'lodash/sumBy';
+import { z } from 'zod/v3';
+import { MEALS } from './meals';
+import { QUANTITIES } from './quantities';
+import { createNameSchema, createValueSchema, dateSchema } from './schemas';
+
+export const DEFAULT_SERVING_LABEL = '1 serving';
+export const QUICK_ADD_NAME = 'Quick add';
+export const NUTRIENT_NAMES = ['kcal', 'proteinG', 'carbsG', 'fatG'];
+
+const macroSchema = createValueSchema(QUANTITIES.macroG).default(0);
+
+export const mealSchema = z.enum(MEALS, { message: 'Choose a meal.' });
+export const servingsSchema = createValueSchema(QUANTITIES.servings);
+
+/** A food's description and its nutrients per serving. An entry's snapshot has the same fields. */
+export const foodSchema = z.object({
+  name: createNameSchema(),
+  servingLabel: createNameSchema({ blankValue: DEFAULT_SERVING_LABEL }).default(''),
+  kcal: createValueSchema(QUANTITIES.kcal),
+  proteinG: macroSchema,
+  carbsG: macroSchema,
+  fatG: macroSchema,
+});
+
+/** When and how much of a food was eaten. */
+export const portionSchema = z.object({
+  date: dateSchema,
+  meal: mealSchema,
+  servings: servingsSchema,
+});
+
+/** An entry without its ids, position and timestamp. */
+export const foodEntrySchema = foodSchema.merge(portionSchema);
+
+const SNAPSHOT_FIELD_NAMES = Object.keys(foodSchema.shape);
+
+/** Returns the fields of foodSchema from a food or an entry. */
+export function createSnapshot(food) {
+  return Object.fromEntries(SNAPSHOT_FIELD_NAMES.map((name) => [name, food[name]]));
+}
+
+/** Returns `{ kcal, proteinG, carbsG, fatG }` for `entries`, each of which has `servings`. */
+export function sumNutrients(entries) {
+  return Object.fromEntries(
+    NUTRIENT_NAMES.map((name) => [name, sumBy(entries, (entry) => entry[name] * entry.servings)]),
+  );
+}
