@@ -24,7 +24,7 @@ export function updateRow(connection, tableName, id, changes) {
 
 /**
  * Inserts `rows` with one statement per chunk, because each statement costs three native calls.
- * The first row's keys are the column names. `onProgress` receives each chunk's row count.
+ * The first row's keys are the column names. `onProgress` is awaited with each chunk's row count.
  */
 export async function insertRows(connection, tableName, rows, onProgress) {
   const columnNames = Object.keys(rows[0] ?? {});
@@ -33,6 +33,6 @@ export async function insertRows(connection, tableName, rows, onProgress) {
   for (const rowChunk of chunk(rows, ROWS_PER_STATEMENT)) {
     const values = rowChunk.map((row) => columnNames.map((columnName) => row[columnName]));
     await connection.runAsync(sql, [JSON.stringify(values)]);
-    onProgress?.(rowChunk.length);
+    await onProgress?.(rowChunk.length);
   }
 }
