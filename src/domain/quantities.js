@@ -20,6 +20,7 @@ export const QUANTITIES = {
   heightCm: { min: 120, max: 230, dimension: 'length', decimalCount: 1 },
   customKcal: { min: 1200, max: 6000, symbol: 'kcal', decimalCount: 0, allowsGrouping: true },
   customProteinG: { min: 40, max: 400, symbol: 'g', decimalCount: 0 },
+  extraKcal: { min: 1, max: 20_000, symbol: 'kcal', decimalCount: 0, allowsGrouping: true },
   spreadDays: { min: 1, max: 6, decimalCount: 0 },
 };
 

@@ -1,4 +1,5 @@
 import round from 'lodash/round';
+import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 import { calculateAge } from './dates';
 import { QUANTITIES } from './quantities';
 import { roundWeightKg } from './units';
@@ -94,5 +95,6 @@ export function getRecalculationReason({ weightKg, referenceWeightKg, heightCm }
 
 /** Returns the row of `targetHistory` (oldest first) in effect on `date`. */
 export function findTargetOnDate(targetHistory, date) {
-  return targetHistory.findLast((row) => row.effectiveDate <= date) ?? targetHistory[0];
+  const nextIndex = sortedLastIndexBy(targetHistory, { effectiveDate: date }, 'effectiveDate');
+  return targetHistory[Math.max(0, nextIndex - 1)];
 }

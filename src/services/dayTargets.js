@@ -1,15 +1,23 @@
-import { listDates } from '@/domain/dates';
-import { findTargetOnDate } from '@/domain/targets';
+import { addDays } from '@/domain/dates';
+import { calculateDayTargets } from '@/domain/flexAdjustments';
+import { MAX_SPREAD_DAYS } from '@/domain/flexEvent';
+import { listActiveFlexEvents } from '@/storage/repositories/flexEvents';
 import { listTargetsInEffect } from '@/storage/repositories/targetHistory';
 
 /**
- * Returns `{ date, goal, baseKcal, targetKcal, targetProteinG, flexAdjustments }` for each day
- * from `startDate` through `endDate`. `targetKcal` is `baseKcal` plus the day's Flex adjustments.
+ * Returns the budget that decides every adjustment from `startDate` through `endDate`.
+ * An event's extra depends on the days before it, and so on the other events that reduce them.
  */
+export async function readFlexBudget(connection, startDate, endDate) {
+  const firstDate = addDays(startDate, -MAX_SPREAD_DAYS);
+  return {
+    targetHistory: await listTargetsInEffect(connection, firstDate, endDate),
+    events: await listActiveFlexEvents(connection, firstDate, addDays(endDate, MAX_SPREAD_DAYS)),
+  };
+}
+
+/** Returns the Flex-adjusted targets of each day in the range. See calculateDayTargets. */
 export async function readDayTargets(connection, startDate, endDate) {
-  const targetHistory = await listTargetsInEffect(connection, startDate, endDate);
-  return listDates(startDate, endDate).map((date) => {
-    const { goal, targetKcal, targetProteinG } = findTargetOnDate(targetHistory, date);
-    return { date, goal, baseKcal: targetKcal, targetKcal, targetProteinG, flexAdjustments: [] };
-  });
+  const budget = await readFlexBudget(connection, startDate, endDate);
+  return calculateDayTargets(budget, startDate, endDate);
 }
