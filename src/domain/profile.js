@@ -40,3 +40,10 @@ export function createBirthDateSchema(currentDate, storedBirthDate) {
       return birthDate === storedBirthDate || (age >= MIN_AGE && age <= MAX_AGE);
     }, `Leeway is for ages ${MIN_AGE} to ${MAX_AGE}.`);
 }
+
+/** Returns the changes that save `details` on `profile`. A new goal resets the user's own targets. */
+export function createProfileChanges(profile, details) {
+  return details.goal === profile.goal
+    ? details
+    : { ...details, customKcal: null, customProteinG: null };
+}

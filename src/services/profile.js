@@ -1,6 +1,11 @@
 import { z } from 'zod/v3';
 import { parseInput } from '@/domain/errors';
-import { createBirthDateSchema, profileDetailsSchema, unitsSchema } from '@/domain/profile';
+import {
+  createBirthDateSchema,
+  createProfileChanges,
+  profileDetailsSchema,
+  unitsSchema,
+} from '@/domain/profile';
 import { QUANTITIES } from '@/domain/quantities';
 import { createValueSchema } from '@/domain/schemas';
 import { calculatePlan } from '@/domain/targets';
@@ -53,16 +58,14 @@ export async function completeOnboarding({ database, clock, createId }, input) {
   });
 }
 
-/** Saves the formula's inputs. A new goal also resets the user's own targets. */
 export function saveProfileDetails({ database, clock }, input) {
   return database.runTransaction(async (transaction) => {
     const profile = await findProfile(transaction);
     const schema = profileDetailsSchema.extend({
       birthDate: createBirthDateSchema(clock.getCurrentDate(), profile.birthDate),
     });
-    const details = parseInput(schema, input);
-    const resets = details.goal === profile.goal ? {} : { customKcal: null, customProteinG: null };
-    return { targetChange: await applyTargets(transaction, clock, { ...details, ...resets }) };
+    const changes = createProfileChanges(profile, parseInput(schema, input));
+    return { targetChange: await applyTargets(transaction, clock, changes) };
   });
 }
 

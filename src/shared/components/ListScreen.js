@@ -19,7 +19,15 @@ export function listPagedItems(query) {
  * A paged `query` loads its next page near the end. `listHeader` scrolls with the list.
  * Other props go to the FlatList.
  */
-export function ListScreen({ header, footer, query, items, listHeader, emptyState, ...listProps }) {
+export function ListScreen({
+  header,
+  footer,
+  query = {},
+  items,
+  listHeader,
+  emptyState,
+  ...listProps
+}) {
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching && !query.isError) {
       query.fetchNextPage();

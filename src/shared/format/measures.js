@@ -1,6 +1,7 @@
 // `dimension` is 'weight' or 'length', and `metricValue` is in kg or cm.
+import { formatFeetAndInches } from '@/domain/height';
 import { formatCompactNumber, formatNumber, formatSignedNumber } from '@/domain/numbers';
-import { convertFromMetric, convertToFeetAndInches, getUnitSymbol } from '@/domain/units';
+import { convertFromMetric, getUnitSymbol } from '@/domain/units';
 
 /** "79.4 kg", "233.0 lb" */
 export function formatMeasure(metricValue, dimension, units) {
@@ -16,6 +17,5 @@ export function formatMeasureChange(metricValue, dimension, units) {
 
 /** "182.5 cm", "6 ft 0 in" */
 export function formatHeight(heightCm, units) {
-  const { feet, inches } = convertToFeetAndInches(heightCm);
-  return units === 'metric' ? `${formatCompactNumber(heightCm)} cm` : `${feet} ft ${inches} in`;
+  return units === 'metric' ? `${formatCompactNumber(heightCm)} cm` : formatFeetAndInches(heightCm);
 }
