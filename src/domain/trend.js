@@ -1,10 +1,13 @@
 // A reading is `{ date, value }`, with at most one reading per date.
+import groupBy from 'lodash/groupBy';
 import meanBy from 'lodash/meanBy';
 import round from 'lodash/round';
-import { addDays } from './dates';
+import { addDays, DAYS_PER_WEEK, getWeekStart, listDates } from './dates';
 
 export const TREND_WINDOW_DAYS = 7;
 export const MIN_TREND_READING_COUNT = 3;
+/** The number of days, ending on a date, that its trend and 7-day change depend on. */
+export const TREND_CHANGE_WINDOW_DAYS = 2 * TREND_WINDOW_DAYS;
 
 export function listWindowReadings(readings, date) {
   const startDate = addDays(date, -(TREND_WINDOW_DAYS - 1));
@@ -17,10 +20,64 @@ export function calculateTrend(readings, date) {
   return windowReadings.length >= MIN_TREND_READING_COUNT ? meanBy(windowReadings, 'value') : null;
 }
 
+function calculateChange(value, previousValue) {
+  // Adding 0 turns −0 into 0.
+  return value === null || previousValue === null ? null : round(value - previousValue, 2) + 0;
+}
+
 /** Returns trend(`date`) − trend(`date` − 7) to two decimals, or null if either is missing. */
 export function calculateTrendChange(readings, date) {
-  const trend = calculateTrend(readings, date);
   const previousTrend = calculateTrend(readings, addDays(date, -TREND_WINDOW_DAYS));
-  // Adding 0 turns −0 into 0.
-  return trend === null || previousTrend === null ? null : round(trend - previousTrend, 2) + 0;
+  return calculateChange(calculateTrend(readings, date), previousTrend);
+}
+
+/** Returns `{ date, value }` for every day of the range; `value` is null on a day without a trend. */
+export function listTrendPoints(readings, startDate, endDate) {
+  return listDates(startDate, endDate).map((date) => ({
+    date,
+    value: calculateTrend(readings, date),
+  }));
+}
+
+/**
+ * Returns the state of the trend on `date`, from `readings` (oldest first, none after `date`).
+ * `trend` is `{ date, value, change }` for the last day that has one, or null when the latest
+ * reading is part of no trend. `missingReadingCount` is what a trend on `date` itself still needs.
+ */
+export function summarizeTrend(readings, date) {
+  const latestReading = readings.at(-1) ?? null;
+  const candidateDates = latestReading
+    ? listDates(latestReading.date, addDays(latestReading.date, TREND_WINDOW_DAYS - 1))
+    : [];
+  const trendDate = candidateDates.findLast(
+    (candidateDate) => candidateDate <= date && calculateTrend(readings, candidateDate) !== null,
+  );
+  const trend = trendDate && {
+    date: trendDate,
+    value: calculateTrend(readings, trendDate),
+    change: calculateTrendChange(readings, trendDate),
+  };
+  const readingCount = listWindowReadings(readings, date).length;
+  return {
+    latestReading,
+    trend: trend ?? null,
+    missingReadingCount: Math.max(0, MIN_TREND_READING_COUNT - readingCount),
+  };
+}
+
+/**
+ * Returns `{ weekStart, value, readingCount, change }` for each Monday-to-Sunday week that has a
+ * reading, in the order of `readings`. `change` is null when the week before has no reading.
+ */
+export function listWeeklyAverages(readings) {
+  const readingsByWeek = groupBy(readings, (reading) => getWeekStart(reading.date));
+  const calculateAverage = (weekStart) =>
+    readingsByWeek[weekStart] ? meanBy(readingsByWeek[weekStart], 'value') : null;
+
+  return Object.entries(readingsByWeek).map(([weekStart, weekReadings]) => {
+    const value = calculateAverage(weekStart);
+    const previousValue = calculateAverage(addDays(weekStart, -DAYS_PER_WEEK));
+    const change = calculateChange(value, previousValue);
+    return { weekStart, value, readingCount: weekReadings.length, change };
+  });
 }

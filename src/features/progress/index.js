@@ -1,4 +1,5 @@
+export { WeightTrendCard } from './components/WeightTrendCard';
+
 export const ProgressScreen = () => null;
-export const WeightTrendCard = () => null;
 export const MaintenanceOffer = () => null;
 export const progressScreens = {};

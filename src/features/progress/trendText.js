@@ -1,0 +1,27 @@
+import { formatCount } from '@/domain/numbers';
+import { TREND_WINDOW_DAYS } from '@/domain/trend';
+import { formatShortDate } from '@/shared/format/dates';
+import { formatMeasureChange } from '@/shared/format/measures';
+
+export const NO_TREND_MESSAGE = 'Log more to see a trend';
+
+/** "2 more readings within 7 days" */
+export function describeMissingReadings(missingReadingCount) {
+  return `${formatCount(missingReadingCount, 'more reading')} within ${TREND_WINDOW_DAYS} days`;
+}
+
+/**
+ * Qualifies the headline figure of a summarizeTrend result for `date`: its own date when it is
+ * old or a single reading, and otherwise its 7-day change.
+ */
+export function describeTrend({ trend, latestReading }, { date, currentDate, dimension, units }) {
+  if (!trend) {
+    return `On ${formatShortDate(latestReading.date, currentDate)}`;
+  }
+  if (trend.date !== date) {
+    return `As of ${formatShortDate(trend.date, currentDate)}`;
+  }
+  return trend.change === null
+    ? `${TREND_WINDOW_DAYS}-day average`
+    : `${formatMeasureChange(trend.change, dimension, units)} in ${TREND_WINDOW_DAYS} days`;
+}
