@@ -9,8 +9,6 @@ const jiti = createJiti(__filename, {
     '@/': path.join(__dirname, '../src/'),
     '@test/': path.join(__dirname, '../test/'),
   },
-  // The default interop wraps every module in a Proxy, which distorts benchmark timings.
-  interopDefault: false,
 });
 
 jiti.import(`./${scriptName}/index.js`).then((script) => script.runScript(scriptArguments));
