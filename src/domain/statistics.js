@@ -4,3 +4,10 @@ export function calculateMedian(values) {
   const middleIndex = (sortedValues.length - 1) / 2;
   return (sortedValues[Math.floor(middleIndex)] + sortedValues[Math.ceil(middleIndex)]) / 2;
 }
+
+/** Estimates a standard deviation from the median absolute deviation, which outliers barely affect. */
+export function calculateRobustDeviation(values) {
+  const normalConsistencyFactor = 1.4826;
+  const median = calculateMedian(values);
+  return normalConsistencyFactor * calculateMedian(values.map((value) => Math.abs(value - median)));
+}
