@@ -4,8 +4,11 @@ import { colors, radii, sizes, spacing, surfaces } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** `options` are `{ value, label, spokenLabel? }`. `label` names the group for screen readers. */
-export function SegmentedControl({ label, options, value, onChange }) {
+/**
+ * `options` are `{ value, label, spokenLabel? }`. `label` names the group for screen readers.
+ * Segments have equal widths, unless `fitsLabels` sizes them by label and lets them wrap.
+ */
+export function SegmentedControl({ label, options, value, onChange, fitsLabels = false }) {
   const { haptics } = usePlatform();
 
   function selectOption(option) {
@@ -14,7 +17,11 @@ export function SegmentedControl({ label, options, value, onChange }) {
   }
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, fitsLabels && styles.wrappingTrack]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -24,7 +31,11 @@ export function SegmentedControl({ label, options, value, onChange }) {
             aria-checked={isSelected}
             aria-label={option.spokenLabel ?? option.label}
             onPress={() => selectOption(option)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              fitsLabels ? styles.fittedSegment : styles.equalSegment,
+              isSelected && styles.selectedSegment,
+            ]}
           >
             <Text
               variant="bodyStrong"
@@ -43,12 +54,14 @@ export function SegmentedControl({ label, options, value, onChange }) {
 
 const styles = StyleSheet.create({
   track: { ...surfaces.card, borderRadius: radii.button, flexDirection: 'row', padding: 2 },
+  wrappingTrack: { flexWrap: 'wrap' },
   segment: {
     borderRadius: radii.input + 1,
-    flex: 1,
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.xs,
   },
+  equalSegment: { flex: 1 },
+  fittedSegment: { flexGrow: 1, minWidth: sizes.touchTarget },
   selectedSegment: { backgroundColor: colors.outline },
 });
