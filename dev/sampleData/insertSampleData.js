@@ -1,3 +1,4 @@
+import { refreshAllReviews } from '@/services/reviews';
 import { insertRows } from '@/storage/rows';
 import { createSampleTables } from './createSampleTables';
 
@@ -15,5 +16,6 @@ export async function insertSampleData(context, options) {
     for (const [tableName, rows] of Object.entries(tables)) {
       await insertRows(transaction, tableName, rows);
     }
+    await refreshAllReviews(transaction, context);
   });
 }

@@ -3,7 +3,7 @@
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
 import { listDates } from './dates';
-import { listReductionDates } from './flexEvent';
+import { isUpcomingEvent, listReductionDates } from './flexEvent';
 import { findTargetOnDate, MIN_TARGET_KCAL } from './targets';
 
 export const MAX_REDUCTION_PERCENT = 15;
@@ -71,6 +71,10 @@ export function allocateEvents(budget) {
     reductions: reductionsByEventId[event.id].map(({ date, kcal }) => ({ date, kcal })),
     availableKcal: sumBy(reductionsByEventId[event.id], 'kcal'),
   }));
+}
+
+export function listUpcomingEvents(budget, currentDate) {
+  return allocateEvents(budget).filter((event) => isUpcomingEvent(event, currentDate));
 }
 
 function groupAdjustmentsByDate(budget) {
