@@ -1,0 +1,99 @@
+// The first step of an import: recognise the file, and find what it leaves open.
+import { UserFacingError } from '../errors';
+import { formatNumber } from '../numbers';
+import { shortenText } from './shortenText';
+import { readTable } from './table';
+import { DATE_ORDERS, parseTimestamp } from './timestamps';
+
+const MAX_QUOTED_LENGTH = 40;
+// No region writes the month first with dots.
+const DOTTED_DATE_PATTERN = /^\d+\. ?\d+\./;
+
+function describeDateCell({ date, rowNumber }) {
+  return `“${shortenText(date, MAX_QUOTED_LENGTH)}” in row ${formatNumber(rowNumber)}`;
+}
+
+function checkDates(rows, timestamps) {
+  const unknownMonthRow = rows.find(({ date }) => timestamps.get(date).hasUnknownMonth);
+  if (unknownMonthRow) {
+    throw new UserFacingError(
+      `Leeway doesn’t know the month name in ${describeDateCell(unknownMonthRow)}. Set the other app to English and export again, or write the dates like 2026-03-31.`,
+    );
+  }
+  const hasDate = [...timestamps.values()].some(({ dates }) => Object.values(dates).some(Boolean));
+  if (rows.length > 0 && !hasDate) {
+    throw new UserFacingError(
+      `Leeway can’t read the dates in that file, such as ${describeDateCell(rows[0])}. Write them like 2026-03-31.`,
+    );
+  }
+}
+
+/** Returns `{ dateOrder }` when the file decides the order, otherwise `{ ambiguousRow }`. */
+function findDateOrder(rows, timestamps) {
+  const countReadings = ({ date }) =>
+    new Set(Object.values(timestamps.get(date).dates).filter(Boolean)).size;
+  // A row that cannot be read in one order proves the other.
+  const [dayFirstRow, monthFirstRow] = DATE_ORDERS.map((order) =>
+    rows.find(({ date }) => {
+      const { dates } = timestamps.get(date);
+      return dates[order] !== null && Object.values(dates).includes(null);
+    }),
+  );
+  if (dayFirstRow && monthFirstRow) {
+    throw new UserFacingError(
+      `That file has the day first (${describeDateCell(dayFirstRow)}) and also the month first (${describeDateCell(monthFirstRow)}). Write all its dates the same way.`,
+    );
+  }
+  if (monthFirstRow) {
+    return { dateOrder: 'month-first' };
+  }
+  const ambiguousRow = dayFirstRow ? undefined : rows.find((row) => countReadings(row) > 1);
+  const isDecided = !ambiguousRow || DOTTED_DATE_PATTERN.test(ambiguousRow.date);
+  return isDecided ? { dateOrder: 'day-first' } : { ambiguousRow };
+}
+
+/**
+ * Returns `{ layout, rows, skippedRows, timestamps, knownAnswers, questions }`, or throws a
+ * UserFacingError. `timestamps` maps each date cell's text to its parseTimestamp result.
+ *
+ * `questions` has a sample from the file for each answer that the user must give:
+ * `weightUnit: { value, exerciseName }` and `dateOrder: { text, dates }`.
+ */
+export function readHistoryFile(text) {
+  const { layout, rows, skippedRows } = readTable(text);
+  const dateTexts = [...new Set(rows.map((row) => row.date))];
+  const timestamps = new Map(dateTexts.map((dateText) => [dateText, parseTimestamp(dateText)]));
+  checkDates(rows, timestamps);
+
+  const { dateOrder, ambiguousRow } = findDateOrder(rows, timestamps);
+  const unitlessRow = rows.find(({ weight }) => weight?.value > 0 && !weight.unit);
+  const questions = {};
+  if (unitlessRow && !layout.weightUnit) {
+    const exerciseName = shortenText(unitlessRow.exerciseName ?? '', MAX_QUOTED_LENGTH);
+    questions.weightUnit = { value: unitlessRow.weight.value, exerciseName };
+  }
+  if (ambiguousRow) {
+    const { dates } = timestamps.get(ambiguousRow.date);
+    questions.dateOrder = { text: shortenText(ambiguousRow.date, MAX_QUOTED_LENGTH), dates };
+  }
+  const knownAnswers = { weightUnit: layout.weightUnit, dateOrder };
+  return { layout, rows, skippedRows, timestamps, knownAnswers, questions };
+}
+
+/** Returns `{ weightUnit, dateOrder }` for `file`, or throws when a question has no answer. */
+export function resolveAnswers({ questions, knownAnswers }, { weightUnit, dateOrder }) {
+  if (questions.weightUnit && !weightUnit) {
+    throw new UserFacingError(
+      `That file doesn’t say whether a weight of ${questions.weightUnit.value} is in kg or lb. Choose the weight unit.`,
+    );
+  }
+  if (questions.dateOrder && !dateOrder) {
+    throw new UserFacingError(
+      `That file doesn’t say whether “${questions.dateOrder.text}” has the day or the month first. Choose the date order.`,
+    );
+  }
+  return {
+    weightUnit: knownAnswers.weightUnit ?? weightUnit,
+    dateOrder: knownAnswers.dateOrder ?? dateOrder,
+  };
+}

@@ -1,0 +1,100 @@
+// Turns a CSV file into rows keyed by the fields of its layout.
+import { UserFacingError } from '../errors';
+import { AMOUNT_DIMENSIONS, findDecimalMark, parseAmount } from './amounts';
+import { parseCsv, unescapeFormula } from './csv';
+import { createColumnKey } from './header';
+import { METRIC_NAMES } from './layouts';
+import { SKIP_REASONS } from './skipReasons';
+
+function isTextCell(cell) {
+  return Number.isNaN(parseAmount(cell.trim())?.value);
+}
+
+/**
+ * Joins the cells that unquoted delimiters split off the layout's `overflowField`. Of the
+ * `surplusCount` cells, it takes only as many as put a number or a blank in the weight column,
+ * because a spreadsheet app pads every row to the length of the longest.
+ */
+function joinOverflow(cells, surplusCount, { layout, columnsByField, delimiter }) {
+  const [{ index: startIndex }] = columnsByField[layout.overflowField];
+  const [{ index: weightIndex }] = columnsByField.weight;
+  const overflowCount = cells
+    .slice(weightIndex, weightIndex + surplusCount + 1)
+    .findIndex((cell) => !isTextCell(cell));
+  const endIndex = startIndex + Math.max(overflowCount, 0) + 1;
+  const joinedCell = cells.slice(startIndex, endIndex).join(delimiter);
+  return [...cells.slice(0, startIndex), joinedCell, ...cells.slice(endIndex)];
+}
+
+/** Returns `readRow({ rowNumber, cells })`, whose result has a text or an amount for each field. */
+function createRowReader({ layout, columnsByField }, csvRows) {
+  const readCell = (cells, column) => cells[column?.index]?.trim() ?? '';
+  const kcalColumn = columnsByField.kcal?.[0];
+  const kcalTexts = kcalColumn ? csvRows.map(({ cells }) => readCell(cells, kcalColumn)) : [];
+  const decimalMark = findDecimalMark(kcalTexts) ?? layout.decimalMark;
+  const fieldEntries = Object.entries(columnsByField);
+
+  function readField(cells, field, columns) {
+    const column = columns.find((candidate) => readCell(cells, candidate) !== '') ?? columns[0];
+    const text = readCell(cells, column);
+    if (!(field in AMOUNT_DIMENSIONS)) {
+      return layout.escapesFormulas ? unescapeFormula(text) : text;
+    }
+    const hasUnitColumn = field === 'weight' || field === 'value';
+    const rowUnit = hasUnitColumn ? readCell(cells, columnsByField.unit?.[0]) : '';
+    const unit = column.unit || rowUnit.toLowerCase().replace(/\.$/, '');
+    return parseAmount(text, { unit, allowsGrouping: field === 'kcal', decimalMark });
+  }
+
+  return function readRow({ rowNumber, cells }) {
+    const row = { rowNumber };
+    for (const [field, columns] of fieldEntries) {
+      row[field] = readField(cells, field, columns);
+    }
+    if (row.metric) {
+      // "Weight (Google Fit)" names the device that measured it.
+      const metricName = createColumnKey(row.metric.split('(')[0]);
+      row.weight = METRIC_NAMES.weight.includes(metricName) ? row.value : null;
+      row.waist = METRIC_NAMES.waist.includes(metricName) ? row.value : null;
+    }
+    return row;
+  };
+}
+
+/** Returns the row number where a table with other columns starts, as in Fitbit's export. */
+function findSecondTable(csvRows, header) {
+  const [{ index: dateIndex }] = header.columnsByField.date;
+  const isHeaderRow = (cells) => cells[dateIndex] === header.cells[dateIndex];
+  const secondHeader = csvRows.find(
+    ({ cells }) => isHeaderRow(cells) && cells.join() !== header.cells.join(),
+  );
+  return secondHeader?.rowNumber ?? Infinity;
+}
+
+/** Returns `{ layout, rows, skippedRows }`, or throws a UserFacingError that names the cause. */
+export function readTable(text) {
+  const { header, rows: csvRows } = parseCsv(text);
+  if (csvRows.length === 0) {
+    throw new UserFacingError('That file has column names but no rows. Export it again.');
+  }
+  const { layout } = header;
+  const readRow = createRowReader(header, csvRows);
+  const secondTableRowNumber = findSecondTable(csvRows, header);
+  const namedColumnCount = header.cells.findLastIndex((cell) => cell.trim() !== '') + 1;
+
+  const rows = [];
+  const skippedRows = [];
+  for (const { rowNumber, cells } of csvRows) {
+    const surplusCount = cells.length - namedColumnCount;
+    if (rowNumber >= secondTableRowNumber) {
+      skippedRows.push({ rowNumber, reason: SKIP_REASONS.secondTable });
+    } else if (layout.overflowField && surplusCount > 0) {
+      rows.push(readRow({ rowNumber, cells: joinOverflow(cells, surplusCount, header) }));
+    } else if (cells.slice(header.cells.length).some((cell) => cell.trim() !== '')) {
+      skippedRows.push({ rowNumber, reason: SKIP_REASONS.surplusCells });
+    } else {
+      rows.push(readRow({ rowNumber, cells }));
+    }
+  }
+  return { layout, rows, skippedRows };
+}

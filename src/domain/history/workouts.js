@@ -1,0 +1,74 @@
+import groupBy from 'lodash/groupBy';
+import { createNameKey } from '../names';
+import { QUANTITIES } from '../quantities';
+import { exerciseNameSchema, MAX_NOTES_LENGTH, workoutSchema, workoutSetSchema } from '../workout';
+import { CONVERSION_TOLERANCE, convertAmount, snapToLimits } from './amounts';
+import { shortenName, shortenText } from './shortenText';
+import { SKIP_REASONS } from './skipReasons';
+
+/** Returns the set in `row` as `{ record }`, or `{ reason }` when the row is not a set. */
+export function readSet(row, { layout, weightUnit, readExercise }) {
+  if (!row.reps || (row.reps.value === 0 && !layout.allowsZeroReps)) {
+    return { reason: SKIP_REASONS.noReps };
+  }
+  const exercise = readExercise(row.exerciseName);
+  if (!exercise) {
+    return { reason: SKIP_REASONS.noExercise };
+  }
+  const weightKg = convertAmount(row.weight, 'weight', weightUnit);
+  const { data, error } = workoutSetSchema.safeParse({
+    // A unit makes the value a duration or a distance: "30s".
+    reps: row.reps.unit === '' || row.reps.unit === 'reps' ? row.reps.value : NaN,
+    weightKg: snapToLimits(weightKg, QUANTITIES.setWeightKg),
+  });
+  if (error) {
+    const hasInvalidReps = error.issues[0].path[0] === 'reps';
+    return { reason: hasInvalidReps ? SKIP_REASONS.invalidReps : SKIP_REASONS.invalidWeight };
+  }
+  return { record: { exercise, reps: data.reps, weightKg: data.weightKg } };
+}
+
+/** Returns `{ name, nameKey }` for an exercise cell, or null when it is blank. */
+export function parseExercise(text) {
+  const { data: name } = exerciseNameSchema.safeParse(shortenName(text));
+  return name ? { name, nameKey: createNameKey(name) } : null;
+}
+
+/**
+ * Groups sets into workouts, `{ name, date, notes, timeSeconds, rowNumbers, sets }`, in file order.
+ * `items` are `{ row, date, timeSeconds, record }`.
+ */
+export function groupWorkouts(items) {
+  const groups = groupBy(
+    items,
+    ({ row, date, timeSeconds }) => `${date} ${row.workoutId ?? timeSeconds}`,
+  );
+  return Object.values(groups).map((setItems) => {
+    const [{ row, date, timeSeconds }] = setItems;
+    const notes = setItems.find((item) => item.row.notes)?.row.notes ?? '';
+    return {
+      ...workoutSchema.parse({
+        name: shortenName(row.workoutName),
+        date,
+        notes: shortenText(notes, MAX_NOTES_LENGTH),
+      }),
+      timeSeconds,
+      rowNumbers: setItems.map((item) => item.row.rowNumber),
+      sets: setItems.map((item) => item.record),
+    };
+  });
+}
+
+/** `storedSets` are one stored workout's `{ workoutName, exerciseKey, reps, weightKg }`, in order. */
+export function isSameWorkout(workout, storedSets) {
+  return (
+    workout.sets.length === storedSets.length &&
+    createNameKey(workout.name) === createNameKey(storedSets[0].workoutName) &&
+    workout.sets.every(
+      ({ exercise, reps, weightKg }, index) =>
+        exercise.nameKey === storedSets[index].exerciseKey &&
+        reps === storedSets[index].reps &&
+        Math.abs(weightKg - storedSets[index].weightKg) < CONVERSION_TOLERANCE,
+    )
+  );
+}

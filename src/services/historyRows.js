@@ -1,0 +1,119 @@
+// Builds the table rows that store an imported history.
+import sortBy from 'lodash/sortBy';
+import { createSnapshot } from '@/domain/food';
+import { createFoodKey } from '@/domain/history/foodEntries';
+import { createSearchKey } from '@/domain/names';
+
+const MILLISECONDS_PER_SECOND = 1000;
+// The hours given to records that have no time.
+const DEFAULT_WORKOUT_HOUR = 12;
+const DEFAULT_MEAL_HOURS = { breakfast: 8, lunch: 12, snacks: 16, dinner: 19 };
+
+/**
+ * Returns `records` with a `position` within their date and a `createdAt`, so that they sort among
+ * the user's own by when they happened. No `createdAt` is later than `currentTimestamp`.
+ */
+function addCreationTimes(records, getDefaultHour, currentTimestamp) {
+  const countsByDate = new Map();
+  return records.map((record) => {
+    const position = countsByDate.get(record.date) ?? 0;
+    countsByDate.set(record.date, position + 1);
+    const [year, month, day] = record.date.split('-').map(Number);
+    const [hour, seconds] =
+      record.timeSeconds === null ? [getDefaultHour(record), 0] : [0, record.timeSeconds];
+    // One millisecond per position keeps the file's order for records with the same time.
+    const milliseconds = seconds * MILLISECONDS_PER_SECOND + position;
+    const timestamp = new Date(year, month - 1, day, hour, 0, 0, milliseconds).toISOString();
+    return {
+      ...record,
+      position,
+      createdAt: timestamp < currentTimestamp ? timestamp : currentTimestamp,
+    };
+  });
+}
+
+/** Returns `{ exercises, workouts, workoutSets }`. `storedExercises` are `{ id, nameKey }`. */
+export function createTrainingRows(importedWorkouts, { storedExercises, createId, timestamp }) {
+  const exerciseIds = new Map(storedExercises.map(({ id, nameKey }) => [nameKey, id]));
+  const rows = { exercises: [], workouts: [], workoutSets: [] };
+
+  function resolveExerciseId({ name, nameKey }) {
+    if (!exerciseIds.has(nameKey)) {
+      exerciseIds.set(nameKey, createId());
+      rows.exercises.push({ id: exerciseIds.get(nameKey), name, nameKey, createdAt: timestamp });
+    }
+    return exerciseIds.get(nameKey);
+  }
+
+  for (const workout of addCreationTimes(importedWorkouts, () => DEFAULT_WORKOUT_HOUR, timestamp)) {
+    const { date, name, notes, createdAt, sets } = workout;
+    const workoutId = createId();
+    rows.workouts.push({ id: workoutId, date, name, status: 'completed', notes, createdAt });
+    sets.forEach(({ exercise, reps, weightKg }, position) => {
+      const exerciseId = resolveExerciseId(exercise);
+      rows.workoutSets.push({
+        id: createId(),
+        workoutId,
+        exerciseId,
+        position,
+        reps,
+        weightKg,
+        completed: 1,
+      });
+    });
+  }
+  return rows;
+}
+
+/**
+ * Returns `{ foods, foodEntries, reusedFoods }`. `reusedFoods` are the `storedFoods` that an entry
+ * has used more recently, with their new `lastUsedAt`.
+ */
+export function createFoodRows(importedEntries, { storedFoods, createId, timestamp }) {
+  // An unlisted food is stored as deleted, like a quick add, and never joins a listed one.
+  const createKey = (food, isListed) => `${isListed} ${createFoodKey(food)}`;
+  const foodsByKey = new Map(
+    sortBy(storedFoods, 'saved').map((food) => [createKey(food, true), { ...food }]),
+  );
+  const newFoods = [];
+  const usedFoods = new Set();
+
+  function resolveFood(entry) {
+    const key = createKey(entry, entry.isListed);
+    if (!foodsByKey.has(key)) {
+      newFoods.push({
+        ...createSnapshot(entry),
+        id: createId(),
+        searchKey: createSearchKey(entry.name),
+        saved: 0,
+        lastUsedAt: null,
+        deletedAt: entry.isListed ? null : timestamp,
+      });
+      foodsByKey.set(key, newFoods.at(-1));
+    }
+    return foodsByKey.get(key);
+  }
+
+  const getMealHour = ({ meal }) => DEFAULT_MEAL_HOURS[meal];
+  const foodEntries = addCreationTimes(importedEntries, getMealHour, timestamp).map((entry) => {
+    const { date, meal, position, servings, createdAt } = entry;
+    const food = resolveFood(entry);
+    if (food.lastUsedAt === null || food.lastUsedAt < createdAt) {
+      food.lastUsedAt = createdAt;
+      usedFoods.add(food);
+    }
+    const snapshot = createSnapshot(entry);
+    return {
+      id: createId(),
+      date,
+      meal,
+      position,
+      foodId: food.id,
+      servings,
+      ...snapshot,
+      createdAt,
+    };
+  });
+  newFoods.forEach((food) => usedFoods.delete(food));
+  return { foods: newFoods, foodEntries, reusedFoods: [...usedFoods] };
+}
