@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+import { formatNumber } from '@/domain/numbers';
+import { FlexNotice } from '@/features/flex';
+import { Card } from '@/shared/components/Card';
+import { ProgressBar } from '@/shared/components/ProgressBar';
+import { Text } from '@/shared/components/Text';
+import { useLayoutMode } from '@/shared/hooks/useLayoutMode';
+import { colors, spacing } from '@/shared/theme';
+import { formatGrams } from '../format';
+
+/** A nutrient's total. With a `target` it has a bar in `color`; without one the figure is coloured. */
+function NutrientTotal({ label, unit, color, value, target }) {
+  const { isLargeText } = useLayoutMode();
+  const hasTarget = target !== undefined;
+  const spokenTarget = hasTarget ? ` of ${formatNumber(target)}` : '';
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${label} eaten: ${formatNumber(value)}${spokenTarget} ${unit}`}
+      style={[hasTarget && styles.totalWithTarget, isLargeText && styles.largeTextTotal]}
+    >
+      <Text variant="caption">{label}</Text>
+      <Text variant="figure" color={hasTarget ? colors.text : color}>
+        {unit === 'g' ? formatGrams(value) : formatNumber(value)}
+      </Text>
+      {hasTarget && (
+        <View style={styles.target}>
+          <ProgressBar color={color} fraction={value / target} />
+          <Text variant="figureSmall" color={colors.label}>
+            of {formatNumber(target)}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** `day` is a result of useDayQuery, and `totals` one of sumNutrients. */
+export function DayTotalsCard({ day, totals }) {
+  return (
+    <Card>
+      <View style={styles.totals}>
+        <NutrientTotal
+          label="Calories"
+          unit="kcal"
+          color={colors.calories}
+          value={totals.kcal}
+          target={day.targetKcal}
+        />
+        <NutrientTotal
+          label="Protein"
+          unit="g"
+          color={colors.protein}
+          value={totals.proteinG}
+          target={day.targetProteinG}
+        />
+        <NutrientTotal label="Carbs" unit="g" color={colors.carbs} value={totals.carbsG} />
+        <NutrientTotal label="Fat" unit="g" color={colors.fat} value={totals.fatG} />
+      </View>
+      <FlexNotice day={day} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  totalWithTarget: { flexGrow: 1 },
+  largeTextTotal: { flexGrow: 1, minWidth: '45%' },
+  target: { gap: spacing.xs, marginTop: spacing.xs },
+});

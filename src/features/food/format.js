@@ -1,0 +1,36 @@
+import { MEAL_LABELS } from '@/domain/meals';
+import { formatNumber } from '@/domain/numbers';
+import { formatPortion } from '@/domain/servings';
+import { colors } from '@/shared/theme';
+
+export const MACROS = [
+  { name: 'proteinG', label: 'Protein', color: colors.protein },
+  { name: 'carbsG', label: 'Carbs', color: colors.carbs },
+  { name: 'fatG', label: 'Fat', color: colors.fat },
+];
+
+/** A meal's name inside a sentence: "lunch". */
+export function formatMeal(meal) {
+  return MEAL_LABELS[meal].toLowerCase();
+}
+
+// The no-break space keeps a figure and its unit on one line.
+export function formatKcal(kcal) {
+  return `${formatNumber(kcal)}\u00a0kcal`;
+}
+
+export function formatGrams(grams) {
+  return `${formatNumber(grams)}\u00a0g`;
+}
+
+/** "2 × 40 g · 300 kcal · 10 g protein" for a food or an entry with `servings`. */
+export function describePortion(portion, { includesKcal = true } = {}) {
+  const proteinG = portion.proteinG * portion.servings;
+  return [
+    formatPortion(portion),
+    includesKcal && formatKcal(portion.kcal * portion.servings),
+    proteinG >= 1 && `${formatGrams(proteinG)}\u00a0protein`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}

@@ -1,0 +1,25 @@
+import { useCallback } from 'react';
+import { useDeleteEntriesMutation } from '@/api/foodEntries';
+import { usePlatform } from '@/shared/hooks/usePlatform';
+import { useToast } from '@/shared/hooks/useToast';
+
+/** Returns a stable `deleteEntry(entry)`, which offers Undo and resolves with whether it succeeded. */
+export function useDeleteEntry() {
+  const [deleteEntries] = useDeleteEntriesMutation();
+  const { haptics } = usePlatform();
+  const showToast = useToast();
+
+  return useCallback(
+    async (entry) => {
+      const { data, error } = await deleteEntries({ ids: [entry.id] });
+      // A repeated request deletes nothing, and must not replace the first one's Undo.
+      if (data?.entries.length > 0) {
+        haptics.notifyDeleted();
+        const undo = { endpointName: 'restoreEntries', argument: data };
+        showToast({ message: `Deleted ${entry.name}`, undo });
+      }
+      return !error;
+    },
+    [deleteEntries, haptics, showToast],
+  );
+}
