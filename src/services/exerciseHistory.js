@@ -40,8 +40,8 @@ export function listExerciseHistory({ database }, { exerciseId, cursor }) {
 }
 
 /**
- * Returns an exercise's all-time `bests`, `topSet` and `bestWorkoutId`, and `points`: the date,
- * bests and top set of each workout, oldest first. Its cost grows with the exercise's history.
+ * Returns an exercise's all-time `bests`, `topSet` and `bestWorkoutId`, and `points`: the date
+ * and bests of each workout, oldest first. Its cost grows with the exercise's history.
  */
 export async function getExerciseProgress({ database }, { exerciseId }) {
   const sets = await database.runRead((connection) => listAllExerciseSets(connection, exerciseId));
@@ -50,7 +50,7 @@ export async function getExerciseProgress({ database }, { exerciseId }) {
   const points = workoutIds.map((workoutId) => {
     const workoutSets = setsByWorkoutId[workoutId];
     const { date } = workoutSets[0];
-    return { workoutId, date, ...calculateBests(workoutSets), topSet: findTopSet(workoutSets) };
+    return { workoutId, date, ...calculateBests(workoutSets) };
   });
   const bestSet = findBestSet(sets, 'oneRepMaxKg') ?? findBestSet(sets, 'bodyweightReps');
   return {
