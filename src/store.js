@@ -1,5 +1,6 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { baseApi } from '@/api/baseApi';
+import { workoutEditorSlice } from '@/features/training';
 import { calendarSlice, clockRead, readClock } from '@/shared/state/calendarSlice';
 import { toastSlice } from '@/shared/state/toastSlice';
 import { writeErrorMiddleware } from '@/shared/state/writeErrorMiddleware';
@@ -10,7 +11,7 @@ export function createStore({ openDatabase, clock, createId, files }) {
   const serviceContext = { database: createDatabase(openDatabase), clock, createId, files };
 
   const store = configureStore({
-    reducer: combineSlices(baseApi, calendarSlice, toastSlice),
+    reducer: combineSlices(baseApi, calendarSlice, toastSlice, workoutEditorSlice),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: serviceContext },

@@ -21,7 +21,11 @@ async function readHistory(connection, { exerciseId, beforeKey, limit }) {
 export async function readPreviousSets(connection, workoutKey, exerciseIds) {
   const setsByExerciseId = {};
   for (const exerciseId of exerciseIds) {
-    const [workout] = await readHistory(connection, { exerciseId, beforeKey: workoutKey, limit: 1 });
+    const [workout] = await readHistory(connection, {
+      exerciseId,
+      beforeKey: workoutKey,
+      limit: 1,
+    });
     setsByExerciseId[exerciseId] = workout?.sets ?? [];
   }
   return setsByExerciseId;

@@ -38,7 +38,10 @@ export async function getPersonalBestCounts(context, { month }) {
     countsByWorkoutId[workoutId] = 0;
     const setsByExerciseId = groupBy(setsByWorkoutId[workoutId], 'exerciseId');
     for (const [exerciseId, exerciseSets] of Object.entries(setsByExerciseId)) {
-      countsByWorkoutId[workoutId] += findPersonalBests(exerciseSets, earlierSets[exerciseId]).length;
+      countsByWorkoutId[workoutId] += findPersonalBests(
+        exerciseSets,
+        earlierSets[exerciseId],
+      ).length;
       earlierSets[exerciseId].push(...exerciseSets);
     }
   }

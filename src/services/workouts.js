@@ -81,7 +81,11 @@ export function startWorkout({ database, clock, createId }, { date, sourceWorkou
     await insertWorkout(transaction, workout);
 
     if (source) {
-      const previousSets = await readPreviousSets(transaction, workout, listExerciseIds(source.sets));
+      const previousSets = await readPreviousSets(
+        transaction,
+        workout,
+        listExerciseIds(source.sets),
+      );
       const sourceSets = groupBy(source.sets, 'exerciseId');
       const sets = source.sets.map((sourceSet, position) => {
         const { exerciseId } = sourceSet;

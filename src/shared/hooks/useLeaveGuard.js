@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { CommonActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { usePlatform } from './usePlatform';
 
@@ -12,7 +12,8 @@ const DISCARD_DIALOG = {
 
 /**
  * While `isDirty`, leaving the screen by any route first awaits `confirmLeave()`, which defaults
- * to a discard dialog. Returns `leaveScreen()`, which goes back without asking, for use after a save.
+ * to a discard dialog. Returns `leaveScreen(action?)`, for use after a save: it dispatches the
+ * navigation `action`, by default going back, without asking.
  */
 export function useLeaveGuard(isDirty, confirmLeave) {
   const navigation = useNavigation();
@@ -27,8 +28,8 @@ export function useLeaveGuard(isDirty, confirmLeave) {
     }
   });
 
-  return function leaveScreen() {
+  return function leaveScreen(action = CommonActions.goBack()) {
     isLeaveAllowedRef.current = true;
-    navigation.goBack();
+    navigation.dispatch(action);
   };
 }

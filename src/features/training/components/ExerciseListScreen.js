@@ -13,7 +13,8 @@ import { spacing } from '@/shared/theme';
  */
 export function ExerciseListScreen({ title, searchProps, items, getRowProps, ...listProps }) {
   function renderItem({ item, index }) {
-    const isInSection = (otherItem) => otherItem !== undefined && otherItem.section === item.section;
+    const isInSection = (otherItem) =>
+      otherItem !== undefined && otherItem.section === item.section;
     const isFirst = !isInSection(items[index - 1]);
     const isLast = !isInSection(items[index + 1]);
     return (

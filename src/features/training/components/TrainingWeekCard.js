@@ -29,7 +29,9 @@ export function TrainingWeekCard({ days }) {
       <View style={styles.header}>
         <Text variant="section">This week</Text>
         <Text variant="caption">
-          {setCount > 0 ? `${workoutCountText} · ${formatCount(setCount, 'set')}` : 'No workouts yet'}
+          {setCount > 0
+            ? `${workoutCountText} · ${formatCount(setCount, 'set')}`
+            : 'No workouts yet'}
         </Text>
       </View>
       <BarChart

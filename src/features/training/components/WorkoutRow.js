@@ -50,7 +50,9 @@ export const WorkoutRow = memo(function WorkoutRow({ workout, isFirstOfMonth }) 
       )}
       <View style={[styles.card, isDraft && styles.draftCard]}>
         <Touchable
-          aria-label={[name, formatSpokenDate(date), badgeLabel, description].filter(Boolean).join(', ')}
+          aria-label={[name, formatSpokenDate(date), badgeLabel, description]
+            .filter(Boolean)
+            .join(', ')}
           onPress={() => openWorkout(workout)}
           style={styles.body}
         >

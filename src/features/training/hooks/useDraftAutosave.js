@@ -5,7 +5,8 @@ import { toastShown } from '@/shared/state/toastSlice';
 import { selectEditor } from '../state/editorSelectors';
 
 export const RETRY_DELAY_MS = 5000;
-const NOT_SAVED_MESSAGE = 'Your latest changes aren’t saved yet. Stay here while Leeway tries again.';
+const NOT_SAVED_MESSAGE =
+  'Your latest changes aren’t saved yet. Stay here while Leeway tries again.';
 
 /** A thunk that stores the open draft, and resolves with whether it succeeded. */
 export async function saveOpenDraft(dispatch, getState) {

@@ -32,7 +32,9 @@ export function ExerciseDetailScreen({ route }) {
     <ListScreen
       header={
         <StackHeader title="Exercise">
-          {exerciseQuery.data && !isReadOnly && <EditExerciseButton exercise={exerciseQuery.data} />}
+          {exerciseQuery.data && !isReadOnly && (
+            <EditExerciseButton exercise={exerciseQuery.data} />
+          )}
         </StackHeader>
       }
       query={historyQuery}

@@ -39,7 +39,10 @@ export function selectSetError(state, setId) {
   const set = selectSet(state, setId);
   const inputError = getInputError(set);
   if (inputError) {
-    return { fieldName: set.inputs.weightKg?.errorMessage ? 'weightKg' : 'reps', message: inputError };
+    return {
+      fieldName: set.inputs.weightKg?.errorMessage ? 'weightKg' : 'reps',
+      message: inputError,
+    };
   }
   const showsMissingReps = selectEditor(state).showsMissingReps && isMissingReps(set);
   return showsMissingReps ? { fieldName: 'reps', message: MISSING_REPS_MESSAGE } : null;

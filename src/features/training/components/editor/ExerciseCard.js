@@ -65,7 +65,11 @@ export const ExerciseCard = memo(function ExerciseCard({
   return (
     <Card style={columns.card}>
       <View style={styles.header}>
-        <Touchable aria-label={`${exercise.name} progress`} onPress={openHistory} style={styles.title}>
+        <Touchable
+          aria-label={`${exercise.name} progress`}
+          onPress={openHistory}
+          style={styles.title}
+        >
           <Text variant="subheading" color={colors.training}>
             {exercise.name}
           </Text>

@@ -42,7 +42,11 @@ export function ExerciseCardMenu({ exercise, onOpenHistory, onClose }) {
   const actions = [
     { label: 'See progress', icon: ChartLine, onPress: onOpenHistory },
     index > 0 && { label: 'Move up', icon: ArrowUp, onPress: () => moveUp(exercise.id) },
-    nextExerciseId && { label: 'Move down', icon: ArrowDown, onPress: () => moveUp(nextExerciseId) },
+    nextExerciseId && {
+      label: 'Move down',
+      icon: ArrowDown,
+      onPress: () => moveUp(nextExerciseId),
+    },
     { label: 'Remove exercise', icon: Trash2, onPress: removeExercise, isDestructive: true },
   ];
   return <MenuSheet title={exercise.name} actions={actions} onClose={onClose} />;

@@ -13,7 +13,7 @@ export function WorkoutNotes() {
   return (
     <Field label="Notes">
       <InputBox
-        aria-label="Notes"
+        label="Notes"
         placeholder="How did it feel?"
         multiline
         returnKeyType="default"

@@ -51,7 +51,9 @@ export function ExerciseProgress({ progress: { points, bests, topSet } }) {
     <>
       <Columns gap={spacing.sm}>
         <FigureTile
-          value={topSet ? formatWeightFigure(bests.oneRepMaxKg, units) : (bests.bodyweightReps ?? 0)}
+          value={
+            topSet ? formatWeightFigure(bests.oneRepMaxKg, units) : (bests.bodyweightReps ?? 0)
+          }
           label={topSet ? `Est. 1RM, ${getUnitSymbol('weight', units)}` : 'Best reps'}
           accent={colors.training}
         />

@@ -37,7 +37,9 @@ export function MergeExerciseSheet({ exercise, onMerged, onClose }) {
             <ListRow key={target.id} title={target.name} onPress={() => mergeInto(target)} />
           ))}
         </RowGroup>
-        {targets.length > MAX_ROW_COUNT && <Text variant="caption">Search to find the others.</Text>}
+        {targets.length > MAX_ROW_COUNT && (
+          <Text variant="caption">Search to find the others.</Text>
+        )}
       </>
     );
   }
