@@ -31,12 +31,11 @@ export function calculateTrendChange(readings, date) {
   return calculateChange(calculateTrend(readings, date), previousTrend);
 }
 
-/** Returns `{ date, value }` for every day of the range; `value` is null on a day without a trend. */
+/** Returns `{ date, value }` for each day from `startDate` through `endDate` that has a trend. */
 export function listTrendPoints(readings, startDate, endDate) {
-  return listDates(startDate, endDate).map((date) => ({
-    date,
-    value: calculateTrend(readings, date),
-  }));
+  return listDates(startDate, endDate)
+    .map((date) => ({ date, value: calculateTrend(readings, date) }))
+    .filter(({ value }) => value !== null);
 }
 
 /**
@@ -66,8 +65,8 @@ export function summarizeTrend(readings, date) {
 }
 
 /**
- * Returns `{ weekStart, value, readingCount, change }` for each Monday-to-Sunday week that has a
- * reading, in the order of `readings`. `change` is null when the week before has no reading.
+ * Returns `{ weekStart, date, value, change }` for each Monday-to-Sunday week that has a reading,
+ * oldest first. `date` is its last reading's; `change` is null when the week before has none.
  */
 export function listWeeklyAverages(readings) {
   const readingsByWeek = groupBy(readings, (reading) => getWeekStart(reading.date));
@@ -78,6 +77,6 @@ export function listWeeklyAverages(readings) {
     const value = calculateAverage(weekStart);
     const previousValue = calculateAverage(addDays(weekStart, -DAYS_PER_WEEK));
     const change = calculateChange(value, previousValue);
-    return { weekStart, value, readingCount: weekReadings.length, change };
+    return { weekStart, date: weekReadings.at(-1).date, value, change };
   });
 }

@@ -1,5 +1,8 @@
-export { WeightTrendCard } from './components/WeightTrendCard';
+import { ROUTES } from '@/shared/routes';
+import { MeasurementsScreen } from './screens/MeasurementsScreen';
 
-export const ProgressScreen = () => null;
-export const MaintenanceOffer = () => null;
-export const progressScreens = {};
+export { MaintenanceOffer } from './components/MaintenanceOffer';
+export { WeightTrendCard } from './components/WeightTrendCard';
+export { ProgressScreen } from './screens/ProgressScreen';
+
+export const progressScreens = { [ROUTES.measurements]: MeasurementsScreen };

@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { useGetWeightTrendQuery } from '@/api/measurements';
+import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { ReadError } from '@/shared/components/QueryContent';
 import { Text } from '@/shared/components/Text';
 import { formatMeasure } from '@/shared/format/measures';
 import { useCurrentDate } from '@/shared/hooks/useCalendar';
 import { useUnits } from '@/shared/hooks/useProfile';
-import { spacing } from '@/shared/theme';
+import { colors, spacing } from '@/shared/theme';
+import { useMeasurementSheet } from '../hooks/useMeasurementSheet';
 import { describeMissingReadings, describeTrend, NO_TREND_MESSAGE } from '../trendText';
-import { LogWeightButton } from './LogWeightButton';
 
 // Non-breaking spaces keep the height of the lines while the trend loads.
 const LOADING_LINES = { headline: '\u00a0', caption: '\u00a0' };
@@ -29,6 +30,7 @@ export function WeightTrendCard({ date: selectedDate }) {
   const units = useUnits();
   const date = selectedDate < currentDate ? selectedDate : currentDate;
   const query = useGetWeightTrendQuery({ date });
+  const { sheet, openSheet } = useMeasurementSheet();
   const summary = query.currentData;
 
   if (query.isError) {
@@ -47,7 +49,13 @@ export function WeightTrendCard({ date: selectedDate }) {
         <Text variant={headline ? 'subheading' : 'bodyStrong'}>{headline ?? NO_TREND_MESSAGE}</Text>
         <Text variant="caption">{caption}</Text>
       </View>
-      <LogWeightButton variant="tinted" date={date} previousReading={summary?.latestReading} />
+      <Button
+        variant="tinted"
+        accent={colors.body}
+        label="Log weight"
+        onPress={() => openSheet({ date, previousReading: summary?.latestReading })}
+      />
+      {sheet}
     </Card>
   );
 }

@@ -1,0 +1,102 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Weight from 'lucide-react-native/icons/weight';
+import { useState } from 'react';
+import { useGetProgressQuery } from '@/api/progress';
+import { MIN_TREND_READING_COUNT } from '@/domain/trend';
+import { ImportHistoryLink } from '@/features/history-import';
+import { Button } from '@/shared/components/Button';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { ReadError, Skeleton } from '@/shared/components/QueryContent';
+import { Screen } from '@/shared/components/Screen';
+import { SegmentedControl } from '@/shared/components/SegmentedControl';
+import { TabHeader } from '@/shared/components/TabHeader';
+import { useCurrentDate } from '@/shared/hooks/useCalendar';
+import { colors } from '@/shared/theme';
+import { MaintenanceSection } from '../components/MaintenanceSection';
+import { RecentMeasurements } from '../components/RecentMeasurements';
+import { RecompositionCard } from '../components/RecompositionCard';
+import { TrendCard } from '../components/TrendCard';
+import { WeeklyAveragesCard } from '../components/WeeklyAveragesCard';
+import { useMeasurementSheet } from '../hooks/useMeasurementSheet';
+
+const RANGE_OPTIONS = [4, 12, 26].map((value) => ({ value, label: `${value} weeks` }));
+const DEFAULT_WEEK_COUNT = 12;
+const SKELETON_HEIGHTS = { summary: 126, chart: 294 };
+
+function ProgressContent({ query, onLogWeight, onEditMeasurement }) {
+  const progress = query.data;
+  if (query.isError) {
+    return <ReadError query={query} />;
+  }
+  if (!progress) {
+    return (
+      <>
+        <Skeleton height={SKELETON_HEIGHTS.summary} />
+        <Skeleton height={SKELETON_HEIGHTS.chart} />
+        <Skeleton height={SKELETON_HEIGHTS.chart} />
+      </>
+    );
+  }
+
+  const { range, weight, waist, recentMeasurements } = progress;
+  return (
+    <>
+      {recentMeasurements.length === 0 ? (
+        <EmptyState
+          icon={Weight}
+          accent={colors.body}
+          title="No weigh-ins yet"
+          message="Your weight and waist trends appear here, with whether your plan is working."
+        >
+          <Button label="Log your weight" accent={colors.body} onPress={onLogWeight} />
+        </EmptyState>
+      ) : (
+        <>
+          <RecompositionCard progress={progress} />
+          <TrendCard name="Weight" dimension="weight" series={weight} range={range} />
+          <TrendCard name="Waist" dimension="length" series={waist} range={range} />
+        </>
+      )}
+      {recentMeasurements.length <= MIN_TREND_READING_COUNT && (
+        <ImportHistoryLink topic="progress" />
+      )}
+      <MaintenanceSection />
+      <WeeklyAveragesCard weight={weight} waist={waist} />
+      <RecentMeasurements measurements={recentMeasurements} onEdit={onEditMeasurement} />
+    </>
+  );
+}
+
+export function ProgressScreen() {
+  const currentDate = useCurrentDate();
+  const [weekCount, setWeekCount] = useState(DEFAULT_WEEK_COUNT);
+  const query = useGetProgressQuery({ weekCount, currentDate });
+  const { sheet, openSheet, editMeasurement } = useMeasurementSheet();
+  const logWeight = () =>
+    openSheet({ date: currentDate, previousReading: query.data?.weight.summary.latestReading });
+
+  return (
+    <Screen
+      header={
+        <TabHeader title="Progress">
+          <Button
+            variant="neutral"
+            icon={Plus}
+            accent={colors.body}
+            label="Log weight"
+            onPress={logWeight}
+          />
+        </TabHeader>
+      }
+    >
+      <SegmentedControl
+        label="Range"
+        options={RANGE_OPTIONS}
+        value={weekCount}
+        onChange={setWeekCount}
+      />
+      <ProgressContent query={query} onLogWeight={logWeight} onEditMeasurement={editMeasurement} />
+      {sheet}
+    </Screen>
+  );
+}
