@@ -36,7 +36,8 @@ function createPhoneProject(platformName) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // On a cold cache, the first test of a file also transforms the modules that load lazily.
+  testTimeout: 180_000,
   projects: [
     {
       displayName: 'node',

@@ -52,7 +52,7 @@ function createFlexEvents(random, startDate, currentDate) {
 export function createSampleTables({ currentDate, dayCount, units = 'metric', seed = 1 }) {
   const random = createRandom(seed);
   const dates = listDates(addDays(currentDate, 1 - dayCount), currentDate);
-  const birthDate = addYears(currentDate, -30);
+  const birthDate = addYears(addDays(currentDate, -200), -30);
   const profile = { sex: 'male', birthDate, heightCm: 180, activity: 3, goal: 'lose' };
   const foodLog = createFoodLog(random);
   const targetHistory = [];

@@ -22,6 +22,6 @@ export const STEPS = [
   {
     name: 'plan',
     title: 'Your daily plan',
-    subtitle: 'A starting point. Close on most days is all it takes.',
+    subtitle: 'Close on most days is all it takes.',
   },
 ];
