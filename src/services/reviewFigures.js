@@ -3,10 +3,12 @@ import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import round from 'lodash/round';
 import { addDays, DAYS_PER_WEEK, getWeekEnd, getWeekStart } from '@/domain/dates';
+import { RECENT_FOOD_COUNT } from '@/domain/food';
 import { createGuidance, formatGuidanceLine } from '@/domain/reviewGuidance';
 import { summarizeWeek } from '@/domain/weeklyReview';
+import { listRecentFoods } from '@/storage/repositories/foods';
 import { listMeasurementsInRange } from '@/storage/repositories/measurements';
-import { listRecentFoods, listWorkoutSetCounts } from '@/storage/repositories/weekActivity';
+import { listWorkoutSetCounts } from '@/storage/repositories/weekActivity';
 import { listReviewMetadata, replaceReviews } from '@/storage/repositories/weeklyReviews';
 import { readDays } from './days';
 
@@ -29,7 +31,7 @@ export async function calculateReviews(connection, weekStarts) {
   const measurementsByWeek = groupByWeek(
     await listMeasurementsInRange(connection, addDays(startDate, -DAYS_PER_WEEK), endDate),
   );
-  const foods = await listRecentFoods(connection);
+  const foods = await listRecentFoods(connection, RECENT_FOOD_COUNT);
 
   return weekStarts.map((weekStart) => {
     const days = daysByWeek[weekStart];

@@ -40,10 +40,3 @@ export function listWorkoutSetCounts(connection, startDate, endDate) {
     [startDate, endDate],
   );
 }
-
-export function listRecentFoods(connection) {
-  return connection.getAllAsync(
-    `SELECT name, kcal, proteinG FROM foods WHERE deletedAt IS NULL AND lastUsedAt IS NOT NULL
-     ORDER BY lastUsedAt DESC LIMIT 30`,
-  );
-}
