@@ -16,6 +16,15 @@ const moduleNameMapper = {
   '^@test/(.*)$': '<rootDir>/test/$1',
 };
 
+// Metro bundles Gesture Handler's source. In its CommonJS build, which Jest would load, Babel cannot
+// turn ReanimatedSwipeable's callbacks into worklets.
+const GESTURE_HANDLER_SOURCE = '<rootDir>/node_modules/react-native-gesture-handler/src';
+const gestureHandlerMapper = {
+  '^react-native-gesture-handler$': GESTURE_HANDLER_SOURCE,
+  '^react-native-gesture-handler/jest-utils$': `${GESTURE_HANDLER_SOURCE}/jestUtils`,
+  '^react-native-gesture-handler/(ReanimatedSwipeable)$': `${GESTURE_HANDLER_SOURCE}/components/$1`,
+};
+
 // Modules below the UI have no platform-specific code, so their tests run once, in plain Node.
 const NODE_TEST_PATTERN = '<rootDir>/(src/(domain|storage|services)|test/services|scripts|dev)/';
 const BROWSER_TEST_PATTERN = '<rootDir>/test/browser/';
@@ -25,7 +34,7 @@ function createPhoneProject(platformName) {
     displayName: platformName,
     preset: `jest-expo/${platformName}`,
     resolver: 'react-native-worklets/jest/resolver.js',
-    moduleNameMapper,
+    moduleNameMapper: { ...moduleNameMapper, ...gestureHandlerMapper },
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupPhone.js'],
     testMatch: ['**/*.test.js'],
