@@ -3,7 +3,10 @@ import { expect, test } from './support/fixtures';
 import { logNewFood } from './support/food';
 import { openApp } from './support/preview';
 
-test('a food and a weight logged after onboarding survive a reload', async ({ page, previewUrl }) => {
+test('a food and a weight logged after onboarding survive a reload', async ({
+  page,
+  previewUrl,
+}) => {
   await openApp(page, previewUrl);
   await completeOnboarding(page);
   // Onboarding stored that day's weight, so the log starts on the next day.

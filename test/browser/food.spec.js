@@ -8,7 +8,9 @@ const LONGEST_FOOD_ROW = new RegExp(`^${LONGEST_FOOD.Name},`);
 
 test.beforeEach(({ page, previewUrl }) => openApp(page, previewUrl, { data: '1-week' }));
 
-test('a leftward drag deletes an entry without opening it, and Undo restores it', async ({ page }) => {
+test('a leftward drag deletes an entry without opening it, and Undo restores it', async ({
+  page,
+}) => {
   await openTab(page, 'Food');
   const row = getControl(page, /^[^,]+, .+\skcal\s· .+protein$/);
   const label = await row.getAttribute('aria-label');
@@ -91,7 +93,9 @@ const LARGE_TEXT_VIEWS = [
 ];
 
 for (const { name, open, visibleText, rootSelector = '#root' } of LARGE_TEXT_VIEWS) {
-  test(`edge case, Large text: ${name} has no clipped figure or unreachable button`, async ({ page }) => {
+  test(`edge case, Large text: ${name} has no clipped figure or unreachable button`, async ({
+    page,
+  }) => {
     await openTab(page, 'Food');
     await logLongestFood(page);
     await expect(getControl(page, 'Undo')).toBeHidden();

@@ -21,7 +21,7 @@ export async function fillNewFood(textsByLabel) {
 /** Returns the spoken labels of the food or entry rows on the screen, in order. */
 export function listRowLabels() {
   return screen
-    .queryAllByLabelText(/^[^,:]+, [^,]+ · [\d,]+ kcal/)
+    .queryAllByLabelText(/^[^,:]+, [^,]+\s· [\d,]+\skcal/)
     .map((row) => row.props.accessibilityLabel.replaceAll('\u00a0', ' '))
     .filter((label) => !label.startsWith('Same as'));
 }

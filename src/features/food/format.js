@@ -3,6 +3,8 @@ import { formatNumber } from '@/domain/numbers';
 import { formatPortion } from '@/domain/servings';
 import { colors } from '@/shared/theme';
 
+const MAX_SHORT_NAME_LENGTH = 24;
+
 export const MACROS = [
   { name: 'proteinG', label: 'Protein', color: colors.protein },
   { name: 'carbsG', label: 'Carbs', color: colors.carbs },
@@ -12,6 +14,16 @@ export const MACROS = [
 /** A meal's name inside a sentence: "lunch". */
 export function formatMeal(meal) {
   return MEAL_LABELS[meal].toLowerCase();
+}
+
+/** Shortens a long food name for a button or a toast. */
+export function truncateName(name) {
+  const characters = [...name];
+  if (characters.length <= MAX_SHORT_NAME_LENGTH) {
+    return name;
+  }
+  const start = characters.slice(0, MAX_SHORT_NAME_LENGTH - 1).join('');
+  return `${start.trimEnd()}…`;
 }
 
 // The no-break space keeps a figure and its unit on one line.
@@ -32,5 +44,5 @@ export function describePortion(portion, { includesKcal = true } = {}) {
     proteinG >= 1 && `${formatGrams(proteinG)}\u00a0protein`,
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join('\u00a0· ');
 }

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLayoutMode } from '../hooks/useLayoutMode';
 import { usePlatform } from '../hooks/usePlatform';
 import { colors, radii, sizes, spacing, surfaces } from '../theme';
 import { Text } from './Text';
@@ -6,10 +7,12 @@ import { Touchable } from './Touchable';
 
 /**
  * `options` are `{ value, label, spokenLabel? }`. `label` names the group for screen readers.
- * Segments have equal widths, unless `fitsLabels` sizes them by label and lets them wrap.
+ * Segments have equal widths, unless `fitsLabels` sizes them by label, two to a line at
+ * large text sizes.
  */
 export function SegmentedControl({ label, options, value, onChange, fitsLabels = false }) {
   const { haptics } = usePlatform();
+  const { isLargeText } = useLayoutMode();
 
   function selectOption(option) {
     haptics.notifySelected();
@@ -34,6 +37,7 @@ export function SegmentedControl({ label, options, value, onChange, fitsLabels =
             style={[
               styles.segment,
               fitsLabels ? styles.fittedSegment : styles.equalSegment,
+              fitsLabels && isLargeText && styles.halfWidthSegment,
               isSelected && styles.selectedSegment,
             ]}
           >
@@ -63,5 +67,6 @@ const styles = StyleSheet.create({
   },
   equalSegment: { flex: 1 },
   fittedSegment: { flexGrow: 1, minWidth: sizes.touchTarget },
+  halfWidthSegment: { minWidth: '50%' },
   selectedSegment: { backgroundColor: colors.outline },
 });

@@ -18,7 +18,10 @@ function NutrientTotal({ label, unit, color, value, target }) {
       accessible
       role="img"
       aria-label={`${label} eaten: ${formatNumber(value)}${spokenTarget} ${unit}`}
-      style={[hasTarget && styles.totalWithTarget, isLargeText && styles.largeTextTotal]}
+      style={[
+        hasTarget ? styles.totalWithTarget : styles.total,
+        isLargeText && styles.largeTextTotal,
+      ]}
     >
       <Text variant="caption">{label}</Text>
       <Text variant="figure" color={hasTarget ? colors.text : color}>
@@ -65,7 +68,9 @@ export function DayTotalsCard({ day, totals }) {
 
 const styles = StyleSheet.create({
   totals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  totalWithTarget: { flexGrow: 1 },
-  largeTextTotal: { flexGrow: 1, minWidth: '45%' },
+  // Minimum widths keep the columns in place from one day to the next.
+  total: { minWidth: 46 },
+  totalWithTarget: { flexGrow: 1, minWidth: 58 },
+  largeTextTotal: { flexGrow: 1, minWidth: '47%' },
   target: { gap: spacing.xs, marginTop: spacing.xs },
 });

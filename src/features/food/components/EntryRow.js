@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -15,7 +15,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 function renderDeleteBackground() {
   return (
     <View aria-hidden style={styles.deleteBackground}>
-      <Trash2 color={colors.page} size={sizes.icon} />
+      <Trash color={colors.page} size={sizes.icon} />
     </View>
   );
 }

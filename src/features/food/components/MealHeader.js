@@ -41,13 +41,14 @@ function MealTotals({ meal, totals }) {
 export function MealHeader({ meal, entries, onPressAdd, onPressCopy }) {
   const { isLargeText } = useLayoutMode();
   const hasEntries = entries.length > 0;
+  const totals = hasEntries && <MealTotals meal={meal} totals={sumNutrients(entries)} />;
   return (
     <View style={styles.header}>
-      <View style={[styles.titles, isLargeText && hasEntries && styles.fullWidthTitles]}>
+      <View style={[styles.titles, isLargeText && styles.unshrinkableTitles]}>
         <Text variant="subheading" role="heading">
           {MEAL_LABELS[meal]}
         </Text>
-        {hasEntries && <MealTotals meal={meal} totals={sumNutrients(entries)} />}
+        {!isLargeText && totals}
       </View>
       {hasEntries && (
         <IconButton
@@ -67,6 +68,7 @@ export function MealHeader({ meal, entries, onPressAdd, onPressCopy }) {
         onPress={onPressAdd}
         style={styles.addButton}
       />
+      {isLargeText && <View style={styles.totalsLine}>{totals}</View>}
     </View>
   );
 }
@@ -81,7 +83,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   titles: { flexBasis: 0, flexGrow: 1, gap: 2, paddingVertical: 2 },
-  fullWidthTitles: { flexBasis: '100%', paddingRight: spacing.lg },
+  unshrinkableTitles: { flexBasis: 'auto' },
+  totalsLine: { paddingRight: spacing.lg, width: '100%' },
   totals: { columnGap: spacing.sm, flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap' },
   addButton: { paddingLeft: spacing.xs, paddingRight: spacing.lg },
 });

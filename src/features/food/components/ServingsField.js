@@ -1,11 +1,10 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Field, getInputBoxStyle } from '@/shared/components/Field';
+import { Field } from '@/shared/components/Field';
 import { IconButton } from '@/shared/components/IconButton';
+import { InputBox } from '@/shared/components/InputBox';
 import { SegmentedControl } from '@/shared/components/SegmentedControl';
-import { TextInput } from '@/shared/components/TextInput';
 import { usePlatform } from '@/shared/hooks/usePlatform';
 import { sizes, spacing } from '@/shared/theme';
 
@@ -14,7 +13,6 @@ const AMOUNT_LABELS = { g: 'Grams', ml: 'Millilitres' };
 /** The controls of a useServingsInput `input`. */
 export function ServingsField({ input }) {
   const { haptics } = usePlatform();
-  const [isFocused, setIsFocused] = useState(false);
   const amountLabel = AMOUNT_LABELS[input.servingSize?.symbol];
   const unitLabel = input.mode === 'amount' ? amountLabel : 'Servings';
 
@@ -39,19 +37,17 @@ export function ServingsField({ input }) {
       <Field label={!input.servingSize && unitLabel} errorMessage={input.errorMessage}>
         <View style={styles.row}>
           <IconButton icon={Minus} label="Half a serving less" onPress={() => stepValue(-1)} />
-          <View style={[getInputBoxStyle({ isFocused, hasError: input.errorMessage }), styles.box]}>
-            <TextInput
-              variant="title"
-              aria-label={`Number of ${unitLabel.toLowerCase()}`}
-              inputMode="decimal"
-              selectTextOnFocus
-              value={input.text}
-              onChangeText={input.setText}
-              onFocus={() => setIsFocused(true)}
-              onBlur={() => setIsFocused(false)}
-              style={styles.input}
-            />
-          </View>
+          <InputBox
+            variant="title"
+            label={`Number of ${unitLabel.toLowerCase()}`}
+            inputMode="decimal"
+            selectTextOnFocus
+            value={input.text}
+            onChangeText={input.setText}
+            hasError={Boolean(input.errorMessage)}
+            boxStyle={styles.box}
+            style={styles.input}
+          />
           <IconButton icon={Plus} label="Half a serving more" onPress={() => stepValue(1)} />
         </View>
       </Field>

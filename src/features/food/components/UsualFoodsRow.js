@@ -11,20 +11,8 @@ import { useCurrentDate } from '@/shared/hooks/useCalendar';
 import { useLayoutMode } from '@/shared/hooks/useLayoutMode';
 import { selectCurrentHour } from '@/shared/state/calendarSlice';
 import { colors, radii, sizes, spacing, surfaces } from '@/shared/theme';
-import { formatMeal } from '../format';
+import { formatMeal, truncateName } from '../format';
 import { useConfirmLogged } from '../hooks/useConfirmLogged';
-
-const MAX_LABEL_LENGTH = 24;
-
-function truncateName(name) {
-  const characters = [...name];
-  return characters.length > MAX_LABEL_LENGTH
-    ? `${characters
-        .slice(0, MAX_LABEL_LENGTH - 1)
-        .join('')
-        .trimEnd()}…`
-    : name;
-}
 
 function UsualFoodButtons({ foods, date }) {
   const [logFood] = useLogFoodMutation();

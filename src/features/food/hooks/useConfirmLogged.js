@@ -1,12 +1,12 @@
-import { sumNutrients } from '@/domain/food';
 import { formatCount } from '@/domain/numbers';
 import { usePlatform } from '@/shared/hooks/usePlatform';
 import { useToast } from '@/shared/hooks/useToast';
-import { formatKcal, formatMeal } from '../format';
+import { formatMeal, truncateName } from '../format';
 
 function describeEntries(entries) {
-  const subject = entries.length === 1 ? entries[0].name : formatCount(entries.length, 'food');
-  return `Added ${subject} to ${formatMeal(entries[0].meal)} · ${formatKcal(sumNutrients(entries).kcal)}`;
+  const subject =
+    entries.length === 1 ? truncateName(entries[0].name) : formatCount(entries.length, 'food');
+  return `Added ${subject} to ${formatMeal(entries[0].meal)}`;
 }
 
 /** Returns `confirmLogged(entries, message?)`, which confirms new entries and offers Undo. */

@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { useDeleteEntriesMutation } from '@/api/foodEntries';
 import { usePlatform } from '@/shared/hooks/usePlatform';
 import { useToast } from '@/shared/hooks/useToast';
+import { truncateName } from '../format';
 
 /** Returns a stable `deleteEntry(entry)`, which offers Undo and resolves with whether it succeeded. */
 export function useDeleteEntry() {
@@ -16,7 +17,7 @@ export function useDeleteEntry() {
       if (data?.entries.length > 0) {
         haptics.notifyDeleted();
         const undo = { endpointName: 'restoreEntries', argument: data };
-        showToast({ message: `Deleted ${entry.name}`, undo });
+        showToast({ message: `Deleted ${truncateName(entry.name)}`, undo });
       }
       return !error;
     },

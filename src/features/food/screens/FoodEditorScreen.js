@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useCreateFoodMutation, useDeleteFoodMutation, useEditFoodMutation } from '@/api/foods';
 import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
@@ -10,6 +10,7 @@ import { usePlatform } from '@/shared/hooks/usePlatform';
 import { useToast } from '@/shared/hooks/useToast';
 import { colors } from '@/shared/theme';
 import { FoodFields } from '../components/FoodFields';
+import { truncateName } from '../format';
 import { useFoodForm } from '../hooks/useFoodForm';
 
 /** Edits `route.params.food`, or creates a food when that is undefined. */
@@ -37,7 +38,7 @@ export function FoodEditorScreen({ route }) {
     if (data) {
       haptics.notifyDeleted();
       const undo = { endpointName: 'restoreFood', argument: data };
-      showToast({ message: `Deleted ${food.name}`, undo });
+      showToast({ message: `Deleted ${truncateName(food.name)}`, undo });
       leaveScreen();
     }
   }
@@ -49,7 +50,7 @@ export function FoodEditorScreen({ route }) {
         <StackHeader title={food ? 'Edit food' : 'New food'}>
           {food && (
             <IconButton
-              icon={Trash2}
+              icon={Trash}
               accent={colors.error}
               label="Delete food"
               onPress={deleteWithUndo}
