@@ -26,7 +26,9 @@ export function Startup() {
   const profileQuery = useGetProfileQuery(undefined, { skip: databaseQuery.data === undefined });
   const failedQuery = [databaseQuery, profileQuery].find((query) => query.isError);
   const areFontsSettled = areFontsLoaded || Boolean(fontError);
-  const isReady = areFontsSettled && (Boolean(failedQuery) || profileQuery.data !== undefined);
+  // Unlike `data`, `currentData` is dropped when an import or a deletion resets the query cache.
+  const profile = profileQuery.currentData;
+  const isReady = areFontsSettled && (Boolean(failedQuery) || profile !== undefined);
 
   useEffect(() => {
     if (isReady) {
@@ -52,7 +54,7 @@ export function Startup() {
     );
   }
   return (
-    <ProfileContext value={profileQuery.data}>
+    <ProfileContext value={profile}>
       <BackgroundTasks />
       <RootNavigator />
     </ProfileContext>

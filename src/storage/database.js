@@ -1,6 +1,10 @@
 import { applyMigrations } from './migrations';
 import { runInTransaction } from './transaction';
 
+// secure_delete overwrites deleted rows, so they stay unreadable even when compaction fails.
+const CONNECTION_SETTINGS =
+  'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;';
+
 /**
  * Wraps the process's only SQLite connection. Every operation goes through one queue, so a read
  * never sees an open transaction and two transactions never overlap.
@@ -24,7 +28,7 @@ export function createDatabase(openConnection) {
     initialize: () =>
       enqueue(async () => {
         connection ??= await openConnection();
-        await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
+        await connection.execAsync(CONNECTION_SETTINGS);
         await applyMigrations(connection);
       }),
 
