@@ -28,8 +28,10 @@ export function updateRow(connection, tableName, id, changes) {
  */
 export async function insertRows(connection, tableName, rows, onProgress) {
   const columnNames = Object.keys(rows[0] ?? {});
+  // OFFSET stops SQLite from flattening the subquery, so each row's JSON is parsed only once.
   const sql = `INSERT INTO ${tableName} (${columnNames.join(', ')})
-    SELECT ${columnNames.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?)`;
+    SELECT ${columnNames.map((_, index) => `fields ->> ${index}`).join(', ')}
+    FROM (SELECT jsonb(value) AS fields FROM json_each(?) LIMIT -1 OFFSET 0)`;
   for (const rowChunk of chunk(rows, ROWS_PER_STATEMENT)) {
     const values = rowChunk.map((row) => columnNames.map((columnName) => row[columnName]));
     await connection.runAsync(sql, [JSON.stringify(values)]);
