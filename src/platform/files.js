@@ -22,6 +22,17 @@ function findUnusedName(directory, name) {
   return unusedName;
 }
 
+function saveFile(directory, { name, mimeType, text }) {
+  const file = directory.createFile(findUnusedName(directory, name), mimeType);
+  try {
+    file.write(text);
+  } catch (error) {
+    // An empty or truncated file would be mistaken for a backup.
+    deleteIfPresent(file);
+    throw error;
+  }
+}
+
 async function pickDirectory() {
   try {
     return await Directory.pickDirectoryAsync();
@@ -68,8 +79,8 @@ export const files = {
     if (!directory) {
       return false;
     }
-    for (const { name, mimeType, text } of outputFiles) {
-      directory.createFile(findUnusedName(directory, name), mimeType).write(text);
+    for (const outputFile of outputFiles) {
+      saveFile(directory, outputFile);
     }
     return true;
   },
