@@ -8,10 +8,10 @@ export const MIN_TARGET_KCAL = QUANTITIES.customKcal.min;
 export const UNDERWEIGHT_BMI = 18.5;
 export const PROTEIN_REFERENCE_BMI = 30;
 export const RECALCULATION_THRESHOLD_KG = 2;
+export const PROTEIN_G_PER_KG = { lose: 2.2, recomp: 2.2, maintain: 1.8, gain: 1.8 };
 
 const ACTIVITY_FACTORS = { 1: 1.2, 2: 1.375, 3: 1.55, 4: 1.725, 5: 1.9 };
 const GOAL_MULTIPLIERS = { lose: 0.8, recomp: 0.9, maintain: 1, gain: 1.1 };
-const PROTEIN_G_PER_KG = { lose: 2.2, recomp: 2.2, maintain: 1.8, gain: 1.8 };
 const BMR_SEX_OFFSETS_KCAL = { male: 5, female: -161 };
 
 // Removes floating-point error first, so that an exact half always rounds up.

@@ -21,8 +21,9 @@ function createErrorHandler(userMessage) {
 /**
  * Opens the file picker. Returns `{ name, text }` without a byte order mark, or null on Cancel.
  * A file above `maxSizeBytes` is refused unread. The picker's cached copy is always deleted.
+ * On iOS, a file that is not UTF-8 text also gives `readFailedMessage`.
  */
-export async function pickTextFile(files, maxSizeBytes) {
+export async function pickTextFile(files, maxSizeBytes, readFailedMessage = READ_FAILED_MESSAGE) {
   const file = await files.pickFile().catch(createErrorHandler(READ_FAILED_MESSAGE));
   if (!file) {
     return null;
@@ -32,10 +33,22 @@ export async function pickTextFile(files, maxSizeBytes) {
       const maxSizeMb = formatNumber(maxSizeBytes / BYTES_PER_MB);
       throw new UserFacingError(`That file is too large. The limit is ${maxSizeMb} MB.`);
     }
-    const text = await file.readText().catch(createErrorHandler(READ_FAILED_MESSAGE));
+    const text = await file.readText().catch(createErrorHandler(readFailedMessage));
     return { name: file.name, text: text.startsWith(BYTE_ORDER_MARK) ? text.slice(1) : text };
   } finally {
     file.deleteCopy();
+  }
+}
+
+/** Returns the result of `task()`, or `{ refusalMessage }` when it throws a UserFacingError. */
+export async function captureRefusal(task) {
+  try {
+    return await task();
+  } catch (error) {
+    if (error instanceof UserFacingError) {
+      return { refusalMessage: error.message };
+    }
+    throw error;
   }
 }
 

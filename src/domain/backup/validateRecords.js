@@ -1,0 +1,118 @@
+import chunk from 'lodash/chunk';
+import clamp from 'lodash/clamp';
+import memoize from 'lodash/memoize';
+import { formatNumber } from '../numbers';
+import { QUANTITIES } from '../quantities';
+import { PROTEIN_G_PER_KG } from '../targets';
+import { COLLECTIONS } from './collections';
+import { createRecordError, describeIssue } from './errorMessages';
+import { RECORD_FIELDS } from './recordFields';
+
+const RECORDS_PER_CHUNK = 500;
+
+/** Returns `[fieldName, parse]` pairs. Neighbouring records repeat most values, so each is cached. */
+function createFieldParsers(collection) {
+  return Object.entries(RECORD_FIELDS[collection.name]).map(([fieldName, schema]) => [
+    fieldName,
+    memoize((value) => schema.safeParse(value)),
+  ]);
+}
+
+function parseRecord(location, fieldParsers) {
+  const { record } = location;
+  if (record === null || typeof record !== 'object' || Array.isArray(record)) {
+    throw createRecordError(location, null, 'is missing or unreadable');
+  }
+  const values = {};
+  for (const [fieldName, parse] of fieldParsers) {
+    const result = parse(record[fieldName]);
+    if (!result.success) {
+      const problem = describeIssue(result.error.issues[0], record[fieldName]);
+      throw createRecordError(location, fieldName, problem);
+    }
+    values[fieldName] = result.data;
+  }
+  return values;
+}
+
+/** Returns a table whose `addRecords(records)` validates them and appends them to `rows`. */
+function createTable(collection, parentTables) {
+  const rows = [];
+  const references = Object.entries(collection.references ?? {});
+  const uniqueColumns = Object.entries(collection.uniqueColumns ?? {});
+  const rowIndexMaps = Object.fromEntries(uniqueColumns.map(([name]) => [name, new Map()]));
+
+  function addRecord(record, fieldParsers) {
+    const index = rows.length;
+    const parents = {};
+    for (const [fieldName, parentName] of references) {
+      parents[fieldName] = parentTables[parentName].findRow(record?.[fieldName]);
+    }
+    const location = { collection, record, index, parents };
+
+    const values = parseRecord(location, fieldParsers);
+    for (const [fieldName] of references) {
+      if (!parents[fieldName]) {
+        throw createRecordError(location, fieldName, 'isn’t in the file');
+      }
+    }
+
+    const row = collection.toRow?.(values, location) ?? values;
+    for (const [columnName, fieldName] of uniqueColumns) {
+      const otherIndex = rowIndexMaps[columnName].get(row[columnName]);
+      if (otherIndex !== undefined) {
+        const otherRecord = `${collection.noun} ${formatNumber(otherIndex + 1)}`;
+        throw createRecordError(location, fieldName, `is the same as in ${otherRecord}`);
+      }
+      rowIndexMaps[columnName].set(row[columnName], index);
+    }
+    rows.push(row);
+  }
+
+  function addRecords(records) {
+    // New parsers for each chunk keep their caches small.
+    const fieldParsers = createFieldParsers(collection);
+    records.forEach((record) => addRecord(record, fieldParsers));
+  }
+
+  return { rows, addRecords, findRow: (id) => rows[rowIndexMaps.id.get(id)] };
+}
+
+/** The one targetHistory row of a file that has none: the profile's targets since onboarding. */
+function createDefaultTarget(profile, measurements) {
+  const { goal, targetKcal, targetProteinG, disclaimerAcceptedAt } = profile;
+  const { min, max } = QUANTITIES.bodyWeightKg;
+  const latestMeasurement = measurements.reduce(
+    (latest, measurement) => (measurement.date > latest.date ? measurement : latest),
+    measurements[0],
+  );
+  return {
+    effectiveDate: disclaimerAcceptedAt.slice(0, 10),
+    targetKcal,
+    targetProteinG,
+    goal,
+    referenceWeightKg:
+      latestMeasurement?.weightKg ?? clamp(targetProteinG / PROTEIN_G_PER_KG[goal], min, max),
+  };
+}
+
+/**
+ * Validates the `recordsByName` of parseBackupText and returns database rows by table name.
+ * Throws a UserFacingError for the first fault. `onChunk(recordCount)` is awaited between chunks.
+ */
+export async function validateRecords(recordsByName, onChunk) {
+  const tables = {};
+  for (const collection of COLLECTIONS) {
+    const table = createTable(collection, tables);
+    for (const records of chunk(recordsByName[collection.name], RECORDS_PER_CHUNK)) {
+      table.addRecords(records);
+      await onChunk(records.length);
+    }
+    tables[collection.name] = table;
+  }
+  if (tables.targetHistory.rows.length === 0) {
+    const [profile] = tables.profile.rows;
+    tables.targetHistory.addRecords([createDefaultTarget(profile, tables.measurements.rows)]);
+  }
+  return Object.fromEntries(Object.entries(tables).map(([name, { rows }]) => [name, rows]));
+}

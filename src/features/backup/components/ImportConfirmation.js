@@ -1,0 +1,54 @@
+import { DateTime } from 'luxon';
+import { backupApi } from '@/api/backup';
+import { Button } from '@/shared/components/Button';
+import { Screen } from '@/shared/components/Screen';
+import { ScreenIntro } from '@/shared/components/ScreenIntro';
+import { StackHeader } from '@/shared/components/StackHeader';
+import { TaskProgress } from '@/shared/components/TaskProgress';
+import { formatDate } from '@/shared/format/dates';
+import { useProfile } from '@/shared/hooks/useProfile';
+import { colors } from '@/shared/theme';
+import { useDataReplacement } from '../hooks/useDataReplacement';
+import { ExportFirstCard } from './ExportFirstCard';
+import { RecordCounts, StoredRecordCounts } from './RecordCounts';
+
+/** Shows what the validated `backup` holds, and imports it once the user confirms. */
+export function ImportConfirmation({ backup, onCancel }) {
+  const hasStoredData = useProfile() !== null;
+  const [importBackup, progress] = useDataReplacement(backupApi.endpoints.importBackup, () => ({
+    message: 'Backup imported.',
+  }));
+  const isImporting = progress !== null;
+  const exportDate = formatDate(DateTime.fromISO(backup.exportedAt).toISODate(), 'd MMMM yyyy');
+
+  const footer = isImporting ? (
+    <TaskProgress label="Importing your backup" progress={progress} />
+  ) : (
+    <>
+      <Button
+        label={hasStoredData ? 'Replace my data' : 'Import this backup'}
+        accent={hasStoredData ? colors.error : colors.text}
+        onPress={() => importBackup({ backup })}
+      />
+      <Button variant="plain" label="Cancel" onPress={onCancel} />
+    </>
+  );
+
+  return (
+    <Screen header={<StackHeader title="Import backup" />} footer={footer}>
+      <ScreenIntro title={`Backup from ${exportDate}`}>
+        {hasStoredData
+          ? 'It replaces everything on this phone, including your profile and targets.'
+          : 'It brings back your profile and targets, and everything below.'}
+      </ScreenIntro>
+      {hasStoredData ? (
+        <>
+          <StoredRecordCounts title="Records" backupCounts={backup.counts} />
+          <ExportFirstCard disabled={isImporting} />
+        </>
+      ) : (
+        <RecordCounts title="In this backup" backupCounts={backup.counts} />
+      )}
+    </Screen>
+  );
+}
