@@ -97,11 +97,15 @@ describe('saveFilesToDirectory', () => {
   });
 
   test('numbers a name that is in use', async () => {
-    const directory = createPickedDirectory();
+    const createFile = jest.spyOn(createPickedDirectory(), 'createFile');
 
     await files.saveFilesToDirectory([OUTPUT_FILE, OUTPUT_FILE, OUTPUT_FILE]);
 
-    expect(listNames(directory)).toEqual(['backup.json', 'backup (2).json', 'backup (3).json']);
+    expect(createFile.mock.calls).toEqual([
+      ['backup.json', 'application/json'],
+      ['backup (2).json', 'application/json'],
+      ['backup (3).json', 'application/json'],
+    ]);
   });
 
   test('leaves no partial file after a failed write', async () => {
