@@ -3,7 +3,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { baseApi } from '@/api/baseApi';
+import { describeTargetChange } from '../format/targetChange';
 import { usePlatform } from '../hooks/usePlatform';
+import { useUnits } from '../hooks/useProfile';
 import { selectScreenToast, toastDismissed, toastShown } from '../state/toastSlice';
 import { colors, radii, sizes, spacing } from '../theme';
 import { Button } from './Button';
@@ -15,14 +17,18 @@ const UNDO_FAILED_MESSAGE = 'That couldn’t be undone. Please try again.';
 export function Toast({ toast }) {
   const dispatch = useDispatch();
   const { haptics } = usePlatform();
+  const units = useUnits();
   const { message, isError, undo } = toast;
 
   async function runUndo() {
     dispatch(toastDismissed());
     const endpoint = baseApi.endpoints[undo.endpointName];
-    const { error } = await dispatch(endpoint.initiate(undo.argument, { track: false }));
+    const { data, error } = await dispatch(endpoint.initiate(undo.argument, { track: false }));
     if (!error) {
       haptics.notifyRestored();
+      if (data?.targetChange) {
+        dispatch(toastShown({ message: describeTargetChange(data.targetChange, units) }));
+      }
     } else if (!error.userMessage) {
       // The toast holds the only copy of the deleted rows, so it must offer Undo again.
       dispatch(toastShown({ message: UNDO_FAILED_MESSAGE, isError: true, undo }));
