@@ -21,7 +21,10 @@ const METRICS = {
 
 /** Compares two values of a metric to 0.01, so that floating-point error decides nothing. */
 function compareValues(value, otherValue) {
-  return value === otherValue ? 0 : roundWeightKg(value) - roundWeightKg(otherValue);
+  const difference = value - otherValue;
+  // Rounding is slow, and can change the result only for values that are nearly equal.
+  const isNearlyEqual = difference !== 0 && Math.abs(difference) < 1;
+  return isNearlyEqual ? roundWeightKg(value) - roundWeightKg(otherValue) : difference;
 }
 
 /** Returns the set with the highest value of a metric, then the most reps, then the lowest index. */

@@ -175,7 +175,7 @@ const WORKOUT_SCENES = [
 
 const EXERCISE_SCENES = [
   { name: 'training-exercises-empty', run: createRun(openEmptyTraining, 'Exercises') },
-  { name: 'training-exercises', data: '5-years', run: openExercises },
+  { name: 'training-exercises', data: '12-weeks', run: openExercises },
   { name: 'training-exercise', data: '12-weeks', run: openExercise },
   {
     name: 'training-exercise-all-time',

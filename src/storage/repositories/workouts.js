@@ -51,19 +51,20 @@ export function listLatestWorkoutSummaries(connection, { status, endDate, limit 
 }
 
 /**
- * Returns the keys and names of up to `limit` completed workouts that have an exercise, newest
+ * Returns the keys of up to `limit` completed workouts that have an exercise, newest
  * first, that precede `beforeKey` if it is not null. The workout `beforeKey.id` is never one.
  */
 export function listWorkoutsWithExercise(connection, { exerciseId, beforeKey, limit }) {
   const [date, createdAt, id] = listKeyParameters(beforeKey);
-  // The first EXISTS is evaluated once, and spares a new exercise the scan of every workout.
+  // The index supplies the order, so the search ends at `limit`. For an exercise that no other
+  // workout has, a limit of 0 avoids visiting every workout.
   return connection.getAllAsync(
-    `SELECT id, date, createdAt, name FROM workouts
+    `SELECT id, date, createdAt FROM workouts
      WHERE status = 'completed' AND (date, createdAt, id) < (?, ?, ?) AND id <> ?
-       AND EXISTS (SELECT 1 FROM workoutSets WHERE exerciseId = ? AND workoutId <> ?)
-       AND (SELECT 1 FROM workoutSets WHERE exerciseId = ? AND workoutId = workouts.id)
-     ${NEWEST_FIRST} LIMIT ?`,
-    [date, createdAt, id, id, exerciseId, id, exerciseId, limit],
+       AND EXISTS (SELECT 1 FROM workoutSets WHERE exerciseId = ? AND workoutId = workouts.id)
+     ${NEWEST_FIRST}
+     LIMIT iif(EXISTS (SELECT 1 FROM workoutSets WHERE exerciseId = ? AND workoutId <> ?), ?, 0)`,
+    [date, createdAt, id, id, exerciseId, exerciseId, id, limit],
   );
 }
 

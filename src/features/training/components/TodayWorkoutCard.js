@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGetTrainingDayQuery } from '@/api/workouts';
+import { formatCount } from '@/domain/numbers';
 import { getWorkoutPhase } from '@/domain/workoutDraft';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
@@ -11,13 +12,16 @@ import { formatRelativeDate } from '@/shared/format/dates';
 import { useCurrentDate } from '@/shared/hooks/useCalendar';
 import { useLayoutMode } from '@/shared/hooks/useLayoutMode';
 import { colors, spacing } from '@/shared/theme';
-import { formatSetProgress, joinParts, PHASE_LABELS } from '../format';
+import { joinParts, PHASE_LABELS } from '../format';
 import { useWorkoutNavigation } from '../hooks/useWorkoutNavigation';
 import { StartWorkoutSheet } from './StartWorkoutSheet';
 
+// Non-breaking spaces keep the height of the lines while the day loads.
+const LOADING_LINES = { title: '\u00a0', caption: '\u00a0' };
+
 function describeDay(day, workout, currentDate) {
   if (!day) {
-    return { title: '–', caption: 'Loading' };
+    return LOADING_LINES;
   }
   if (!workout) {
     const [latestWorkout] = day.recentWorkouts;
@@ -27,9 +31,11 @@ function describeDay(day, workout, currentDate) {
     return { title: 'No workout', caption };
   }
   const otherCount = day.workouts.length - 1;
+  const phase = getWorkoutPhase(workout, currentDate);
+  const { completedSetCount, setCount } = workout;
   const caption = joinParts([
-    PHASE_LABELS[getWorkoutPhase(workout, currentDate)],
-    formatSetProgress(workout),
+    PHASE_LABELS[phase],
+    phase === 'inProgress' ? `${completedSetCount}/${setCount}` : formatCount(setCount, 'set'),
     otherCount > 0 && `${otherCount} more`,
   ]);
   return { title: workout.name, caption };
@@ -65,8 +71,10 @@ export function TodayWorkoutCard({ date }) {
 
   return (
     <Card style={styles.card}>
-      <Summary style={styles.summary} {...(workout && { onPress: () => openWorkout(workout) })}>
-        <Text variant="section">Training</Text>
+      <Summary {...(workout && { onPress: () => openWorkout(workout) })}>
+        <Text variant="section" style={styles.label}>
+          Training
+        </Text>
         <Text variant="subheading" numberOfLines={2}>
           {title}
         </Text>
@@ -96,5 +104,5 @@ export function TodayWorkoutCard({ date }) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'space-between' },
-  summary: { gap: spacing.xs },
+  label: { marginBottom: spacing.xs },
 });

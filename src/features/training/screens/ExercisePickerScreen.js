@@ -1,6 +1,6 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useStore } from 'react-redux';
-import Plus from 'lucide-react-native/icons/plus';
 import { useListExercisesQuery, usePickExerciseMutation } from '@/api/exercises';
 import { findExerciseByName, searchExercises, suggestExercises } from '@/domain/exerciseSearch';
 import { MAX_NAME_LENGTH, normalizeName } from '@/domain/names';

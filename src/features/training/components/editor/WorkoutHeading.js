@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { MAX_NAME_LENGTH } from '@/domain/names';
@@ -13,7 +14,7 @@ import { workoutFieldsChanged } from '../../state/workoutEditorSlice';
 const MAX_TITLE_LENGTH = 11;
 
 /** The workout's name and date. Only a draft can move to a date after today. */
-export function WorkoutHeading() {
+export const WorkoutHeading = memo(function WorkoutHeading() {
   const dispatch = useDispatch();
   const currentDate = useCurrentDate();
   const { isNarrow, isLargeText } = useLayoutMode();
@@ -38,7 +39,7 @@ export function WorkoutHeading() {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { MAX_NOTES_LENGTH } from '@/domain/workout';
@@ -7,7 +8,7 @@ import { spacing } from '@/shared/theme';
 import { selectWorkout } from '../../state/editorSelectors';
 import { workoutFieldsChanged } from '../../state/workoutEditorSlice';
 
-export function WorkoutNotes() {
+export const WorkoutNotes = memo(function WorkoutNotes() {
   const dispatch = useDispatch();
   const notes = useSelector((state) => selectWorkout(state).notes);
   return (
@@ -24,7 +25,7 @@ export function WorkoutNotes() {
       />
     </Field>
   );
-}
+});
 
 const styles = StyleSheet.create({
   input: { flex: 1, minHeight: 88, paddingVertical: spacing.md, textAlignVertical: 'top' },

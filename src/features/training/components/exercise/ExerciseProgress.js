@@ -5,6 +5,7 @@ import { getUnitSymbol } from '@/domain/units';
 import { Columns } from '@/shared/components/Columns';
 import { FigureTile } from '@/shared/components/FigureTile';
 import { SegmentedControl } from '@/shared/components/SegmentedControl';
+import { useLayoutMode } from '@/shared/hooks/useLayoutMode';
 import { useUnits } from '@/shared/hooks/useProfile';
 import { colors, spacing } from '@/shared/theme';
 import { formatSet, formatWeightFigure } from '../../format';
@@ -38,11 +39,13 @@ function formatChange(points, metricName) {
 /** The all-time bests and the charts of a getExerciseProgress result that has points. */
 export function ExerciseProgress({ progress: { points, bests, topSet } }) {
   const units = useUnits();
+  const { isNarrow } = useLayoutMode();
   const [rangeValue, setRangeValue] = useState(RANGES[0].value);
   const range = RANGES.find(({ value }) => value === rangeValue);
   const weightedPoints = selectPoints(points, 'oneRepMaxKg', range);
   const bodyweightPoints = selectPoints(points, 'bodyweightReps', range);
   const hasLongHistory = points[0].date < addDays(points.at(-1).date, -RANGES[0].dayCount);
+  const oneRepMaxLabel = `${isNarrow ? '1RM' : 'Est. 1RM'}, ${getUnitSymbol('weight', units)}`;
   const change = topSet
     ? formatChange(weightedPoints, 'oneRepMaxKg')
     : formatChange(bodyweightPoints, 'bodyweightReps');
@@ -54,7 +57,7 @@ export function ExerciseProgress({ progress: { points, bests, topSet } }) {
           value={
             topSet ? formatWeightFigure(bests.oneRepMaxKg, units) : (bests.bodyweightReps ?? 0)
           }
-          label={topSet ? `Est. 1RM, ${getUnitSymbol('weight', units)}` : 'Best reps'}
+          label={topSet ? oneRepMaxLabel : 'Best reps'}
           accent={colors.training}
         />
         {topSet && <FigureTile value={formatSet(topSet, units)} label="Top set" />}
