@@ -34,6 +34,7 @@ export const scenes = [
   {
     name: 'review-several-lines',
     data: '1-week',
+    now: '2027-01-13T12:30',
     isFullHeight: true,
     async run(page) {
       await relaunchAt(page, '2027-01-18T08:00');

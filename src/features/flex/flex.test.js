@@ -149,6 +149,18 @@ describe('planning', () => {
   });
 });
 
+test('a failed read of the planner recovers through one Retry', async () => {
+  const context = await createContextWithDinner();
+  const restoreStatements = failStatements(context, /FROM flexEvents/);
+  await launchApp(context);
+  await press(/^Flex occasions/);
+  restoreStatements();
+
+  await press('Retry');
+
+  expect(getControl(/^Dinner, Mon 18 Jan/)).toBeOnTheScreen();
+});
+
 describe('a planned event', () => {
   test('has a reason line that opens the planner', async () => {
     await launchApp(await createContextWithDinner());

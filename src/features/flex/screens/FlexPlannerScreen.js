@@ -1,5 +1,4 @@
 import PartyPopper from 'lucide-react-native/icons/party-popper';
-import Plus from 'lucide-react-native/icons/plus';
 import { useGetPastFlexEventsInfiniteQuery } from '@/api/flexEvents';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
@@ -40,26 +39,33 @@ export function FlexPlannerScreen({ navigation }) {
   const pastQuery = useGetPastFlexEventsInfiniteQuery({ currentDate: useCurrentDate() });
   const pastEvents = listPagedItems(pastQuery);
 
+  // A failed read usually fails both queries, so the list's Retry stands for both.
+  function refetchEvents() {
+    upcomingQuery.refetch();
+    pastQuery.refetch();
+  }
+
   return (
     <ListScreen
       header={<StackHeader title="Flex planner" />}
       footer={
         <Button
-          icon={Plus}
           label="Plan an occasion"
           accent={colors.flex}
           onPress={() => navigation.navigate(ROUTES.flexEventEditor)}
         />
       }
-      query={pastQuery}
+      query={{ ...pastQuery, refetch: refetchEvents }}
       items={pastEvents}
       listHeader={
-        <>
-          <QueryContent query={upcomingQuery}>
-            {(events) => <UpcomingEvents events={events} />}
-          </QueryContent>
-          {pastEvents?.length > 0 && <SectionLabel>Past</SectionLabel>}
-        </>
+        !pastQuery.isError && (
+          <>
+            <QueryContent query={upcomingQuery}>
+              {(events) => <UpcomingEvents events={events} />}
+            </QueryContent>
+            {pastEvents?.length > 0 && <SectionLabel>Past</SectionLabel>}
+          </>
+        )
       }
       renderItem={({ item, index }) => (
         <PastEventRow event={item} isFirst={index === 0} isLast={index === pastEvents.length - 1} />

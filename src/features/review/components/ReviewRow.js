@@ -4,6 +4,7 @@ import { formatCount, formatNumber } from '@/domain/numbers';
 import { ListRow } from '@/shared/components/ListRow';
 import { formatMeasureChange } from '@/shared/format/measures';
 import { useCurrentDate } from '@/shared/hooks/useCalendar';
+import { useLayoutMode } from '@/shared/hooks/useLayoutMode';
 import { useUnits } from '@/shared/hooks/useProfile';
 import { ROUTES } from '@/shared/routes';
 import { formatWeek } from '../formatWeek';
@@ -12,6 +13,7 @@ import { GUIDANCE_TOPICS } from '../guidanceTopics';
 export const ReviewRow = memo(function ReviewRow({ review }) {
   const navigation = useNavigation();
   const units = useUnits();
+  const { isNarrow } = useLayoutMode();
   const { weekStart, guidance, weightTrendChangeKg } = review;
   const week = formatWeek(weekStart, useCurrentDate());
   const subtitle = review.hasEnoughData
@@ -24,7 +26,7 @@ export const ReviewRow = memo(function ReviewRow({ review }) {
 
   return (
     <ListRow
-      {...GUIDANCE_TOPICS[guidance[0].topic]}
+      {...(!isNarrow && GUIDANCE_TOPICS[guidance[0].topic])}
       title={week}
       subtitle={subtitle}
       value={trendChange}

@@ -1,39 +1,18 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useGetReviewsInfiniteQuery } from '@/api/reviews';
-import { addDays, countDaysBetween, DAYS_PER_WEEK, getWeekEnd } from '@/domain/dates';
-import { formatCount } from '@/domain/numbers';
+import { addDays, getWeekEnd } from '@/domain/dates';
 import { MIN_LOGGED_DAY_COUNT } from '@/domain/weeklyReview';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
-import { ListRow } from '@/shared/components/ListRow';
 import { listPagedItems, ListScreen } from '@/shared/components/ListScreen';
-import { Divider, RowGroupItem } from '@/shared/components/RowGroup';
+import { RowGroupItem } from '@/shared/components/RowGroup';
 import { StackHeader } from '@/shared/components/StackHeader';
-import { formatDateRange, formatShortDate } from '@/shared/format/dates';
+import { formatShortDate } from '@/shared/format/dates';
 import { useCurrentDate } from '@/shared/hooks/useCalendar';
 import { ROUTES } from '@/shared/routes';
 import { colors } from '@/shared/theme';
+import { EmptyWeeksRow } from '../components/EmptyWeeksRow';
 import { ReviewRow } from '../components/ReviewRow';
-
-/** One row for all the weeks between two listed reviews, or nothing when they are adjacent. */
-function EmptyWeeksRow({ olderWeekStart, newerWeekStart }) {
-  const currentDate = useCurrentDate();
-  const startDate = addDays(olderWeekStart, DAYS_PER_WEEK);
-  const weekCount = countDaysBetween(startDate, newerWeekStart) / DAYS_PER_WEEK;
-  return (
-    weekCount > 0 && (
-      <>
-        <Divider />
-        <ListRow
-          accessible
-          title={`${formatCount(weekCount, 'week')} without entries`}
-          titleColor={colors.secondaryText}
-          subtitle={formatDateRange(startDate, addDays(newerWeekStart, -1), currentDate)}
-        />
-      </>
-    )
-  );
-}
 
 export function ReviewsScreen({ navigation }) {
   const currentDate = useCurrentDate();
