@@ -1,5 +1,4 @@
 // Estimates maintenance calories from energy balance. docs/maintenance.md explains the method.
-import meanBy from 'lodash/meanBy';
 import sumBy from 'lodash/sumBy';
 import {
   createMaintenanceSample,
@@ -7,6 +6,7 @@ import {
   MAINTENANCE_WINDOW_DAYS,
 } from './maintenanceSample';
 import { fitCommonSlope } from './regression';
+import { calculateVariance } from './statistics';
 
 export const KCAL_PER_KG = 7700;
 
@@ -41,21 +41,20 @@ function calculateScaleVariance(points) {
       TYPICAL_NOISE_WEIGHT * (KCAL_PER_KG * TYPICAL_SCALE_NOISE_KG) ** 2) /
     (sumBy(points, 'weight') + TYPICAL_NOISE_WEIGHT);
   const sumCovariances = (point) =>
-    sumBy(points, ({ x, coefficient }) => {
-      return coefficient * DAILY_NOISE_CORRELATION ** Math.abs(x - point.x);
-    });
+    sumBy(
+      points,
+      ({ x, coefficient }) => coefficient * DAILY_NOISE_CORRELATION ** Math.abs(x - point.x),
+    );
   return noiseVariance * sumBy(points, (point) => point.coefficient * sumCovariances(point));
 }
 
 /** Returns the slope's variance from imputed days, each of which shifts every later point. */
 function calculateImputationVariance(points, days) {
   const intakes = days.filter((day) => !day.isImputed).map((day) => day.intakeKcal);
-  const meanKcal = meanBy(intakes);
-  const intakeVariance = meanBy(intakes, (intakeKcal) => (intakeKcal - meanKcal) ** 2);
   const influences = days.map(({ isImputed }, dayIndex) =>
     isImputed ? sumBy(points, ({ x, coefficient }) => (x > dayIndex ? coefficient : 0)) : 0,
   );
-  return intakeVariance * sumBy(influences, (influence) => influence ** 2);
+  return calculateVariance(intakes) * sumBy(influences, (influence) => influence ** 2);
 }
 
 /** estimateMaintenance for the result of createMaintenanceSample. */
@@ -64,13 +63,13 @@ export function estimateFromSample(sample, formulaMaintenanceKcal) {
     return null;
   }
   const { slope, points } = fitExpenditure(sample);
-  const logVariance =
+  const slopeVariance =
     calculateScaleVariance(points) + calculateImputationVariance(points, sample.days);
   const formulaVariance = (FORMULA_RELATIVE_ERROR * formulaMaintenanceKcal) ** 2;
-  const logWeight = formulaVariance / (formulaVariance + logVariance);
+  const slopeWeight = formulaVariance / (formulaVariance + slopeVariance);
   return {
-    maintenanceKcal: Math.round(logWeight * slope + (1 - logWeight) * formulaMaintenanceKcal),
-    marginOfErrorKcal: Math.round(Z_SCORE_90_PERCENT * Math.sqrt(logWeight * logVariance)),
+    maintenanceKcal: Math.round(slopeWeight * slope + (1 - slopeWeight) * formulaMaintenanceKcal),
+    marginOfErrorKcal: Math.round(Z_SCORE_90_PERCENT * Math.sqrt(slopeWeight * slopeVariance)),
   };
 }
 

@@ -16,6 +16,7 @@ export function calculateOfferedKcal(estimate, activeKcal) {
   if (Math.abs(estimate.maintenanceKcal - activeKcal) <= estimate.marginOfErrorKcal) {
     return null;
   }
+  // A step down stops at the minimum target, below which it could change nothing.
   const lowestKcal = Math.max(
     ceil(activeKcal - MAX_MAINTENANCE_STEP_KCAL, -1),
     Math.min(MIN_TARGET_KCAL, round(activeKcal, -1)),

@@ -5,7 +5,7 @@ import meanBy from 'lodash/meanBy';
 import round from 'lodash/round';
 import { DAYS_PER_WEEK, fromDayNumber, toDayNumber } from './dates';
 import { removeOutliers } from './outliers';
-import { calculateMedian, calculateRobustDeviation } from './statistics';
+import { calculateMedian, calculateVariance } from './statistics';
 import { estimateOneRepMaxKg } from './strength';
 
 export const MIN_CHANGE_SPAN_DAYS = 14;
@@ -34,7 +34,7 @@ function estimateReadingNoise(points, typicalNoise) {
     return typicalNoise;
   }
   const differences = points.slice(1).map((point, index) => point.value - points[index].value);
-  return Math.max(typicalNoise, calculateRobustDeviation(differences) / Math.SQRT2);
+  return Math.max(typicalNoise, Math.sqrt(calculateVariance(differences) / 2));
 }
 
 function averageWeekAround(points, endPoint) {
@@ -90,7 +90,7 @@ function findBestOneRepMaxKg(sets = []) {
 }
 
 /**
- * Returns `{ change, direction, exerciseCount }`, where `change` is the median fractional change in
+ * Returns `{ change, direction }`, where `change` is the median fractional change in
  * best estimated 1RM over the exercises in both `startSets` and `endSets`; null when there is none.
  */
 export function measureStrengthChange(startSets, endSets) {
@@ -104,6 +104,5 @@ export function measureStrengthChange(startSets, endSets) {
     return null;
   }
   const change = calculateMedian(changes);
-  const direction = getDirection(change, STRENGTH_NOISE_FRACTION);
-  return { change, direction, exerciseCount: changes.length };
+  return { change, direction: getDirection(change, STRENGTH_NOISE_FRACTION) };
 }

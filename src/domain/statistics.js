@@ -1,3 +1,5 @@
+import meanBy from 'lodash/meanBy';
+
 /** Returns the median of a non-empty array of numbers. */
 export function calculateMedian(values) {
   const sortedValues = [...values].sort((first, second) => first - second);
@@ -10,4 +12,9 @@ export function calculateRobustDeviation(values) {
   const normalConsistencyFactor = 1.4826;
   const median = calculateMedian(values);
   return normalConsistencyFactor * calculateMedian(values.map((value) => Math.abs(value - median)));
+}
+
+export function calculateVariance(values) {
+  const mean = meanBy(values);
+  return meanBy(values, (value) => (value - mean) ** 2);
 }

@@ -63,6 +63,7 @@ export const scenes = [
       for (const [date, weightText] of Object.entries(WEEKLY_WEIGHTS)) {
         await logWeightOnDate(page, date, weightText);
       }
+      await press(page, '12 weeks');
     },
     isFullHeight: true,
   },
@@ -90,7 +91,7 @@ export const scenes = [
     name: 'progress-loading',
     data: '12-weeks',
     async run(page) {
-      await stallStatements(page, /SELECT DISTINCT exerciseId/);
+      await stallStatements(page, /FROM measurements WHERE date BETWEEN/);
       await openProgress(page);
     },
   },
@@ -98,7 +99,7 @@ export const scenes = [
     name: 'progress-read-failure',
     data: '12-weeks',
     async run(page) {
-      await failStatements(page, /SELECT DISTINCT exerciseId/);
+      await failStatements(page, /FROM measurements WHERE date BETWEEN/);
       await openProgress(page);
     },
   },
@@ -118,7 +119,7 @@ export const scenes = [
     units: 'imperial',
     async run(page) {
       await openMeasurements(page);
-      await press(page, /^Mon 4 Jan|^Tue 5 Jan/);
+      await press(page, /^Yesterday,/);
     },
   },
   {

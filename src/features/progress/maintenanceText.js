@@ -34,7 +34,10 @@ export function describeNextStep({ estimate, offer, nextAcceptanceDate }, profil
   if (!offer) {
     return 'There is nothing to change in your plan.';
   }
-  const effect = describeTargetEffect(offer.targetKcal, profile);
+  const effect =
+    offer.targetKcal === profile.targetKcal
+      ? describeTargetEffect(offer.targetKcal, profile)
+      : `Using it makes your target ${formatNumber(offer.targetKcal)} kcal.`;
   return offer.maintenanceKcal === round(estimate.maintenanceKcal, -1)
     ? effect
     : `Your plan moves by up to ${MAX_MAINTENANCE_STEP_KCAL} a week, so this step is to ${formatMaintenance(offer.maintenanceKcal)}. ${effect}`;

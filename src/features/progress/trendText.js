@@ -1,14 +1,8 @@
-import { formatCount } from '@/domain/numbers';
 import { TREND_WINDOW_DAYS } from '@/domain/trend';
 import { formatShortDate } from '@/shared/format/dates';
 import { formatMeasureChange } from '@/shared/format/measures';
 
 export const NO_TREND_MESSAGE = 'Log more to see a trend';
-
-/** "2 more readings within 7 days" */
-export function describeMissingReadings(missingReadingCount) {
-  return `${formatCount(missingReadingCount, 'more reading')} within ${TREND_WINDOW_DAYS} days`;
-}
 
 /**
  * Qualifies the headline figure of a summarizeTrend result for `date`: its own date when it is

@@ -21,7 +21,7 @@ const REQUIREMENTS = [
   {
     countName: 'spanDayCount',
     color: colors.body,
-    describe: (count) => `A weigh-in after ${formatCount(count, 'more day')} of logging food`,
+    describe: (count) => `Weigh-ins spanning ${formatCount(count, 'more day')} of your food log`,
   },
 ];
 

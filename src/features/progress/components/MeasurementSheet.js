@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef } from 'react';
 import { z } from 'zod/v3';
+import { useGetWeightTrendQuery } from '@/api/measurements';
 import { createMeasurementDateSchema } from '@/domain/measurement';
 import { formatQuantityInput, QUANTITIES } from '@/domain/quantities';
 import { createInputSchema } from '@/domain/schemas';
@@ -32,14 +33,12 @@ function createFormSchema({ measurement, currentDate, units }) {
   });
 }
 
-/**
- * Edits `measurement`, or without one logs a new measurement, initially for `date`.
- * `previousReading` is the `{ date, value }` of the weight to show for comparison.
- */
-export function MeasurementSheet({ measurement, date, previousReading, onClose }) {
+/** Edits `measurement`, or without one logs a new measurement, initially for `date`. */
+export function MeasurementSheet({ measurement, date, onClose }) {
   const currentDate = useCurrentDate();
   const units = useUnits();
   const { saveMeasurement, deleteMeasurement } = useMeasurementActions();
+  const { data: summary } = useGetWeightTrendQuery({ date }, { skip: Boolean(measurement) });
   const sheetRef = useRef(null);
   const weightInputRef = useRef(null);
   const form = useSchemaForm({
@@ -63,6 +62,7 @@ export function MeasurementSheet({ measurement, date, previousReading, onClose }
     }
   }
 
+  const previousReading = summary?.latestReading;
   const subtitle =
     previousReading &&
     `Last: ${formatMeasure(previousReading.value, 'weight', units)} on ${formatShortDate(previousReading.date, currentDate)}`;

@@ -13,7 +13,7 @@ import { formatShortDate } from '@/shared/format/dates';
 import { useCurrentDate } from '@/shared/hooks/useCalendar';
 import { useUnits } from '@/shared/hooks/useProfile';
 import { colors } from '@/shared/theme';
-import { describeMissingReadings, describeTrend, NO_TREND_MESSAGE } from '../trendText';
+import { describeTrend, NO_TREND_MESSAGE } from '../trendText';
 
 const MIN_WEEKLY_LINE_POINT_COUNT = 3;
 // In kg or cm: a value axis with less range would magnify ordinary fluctuation.
@@ -95,7 +95,7 @@ export const TrendCard = memo(function TrendCard({ name, dimension, series, rang
         <Notice>
           <Text variant="captionStrong">{NO_TREND_MESSAGE}</Text>
           {'\n'}
-          {describeMissingReadings(summary.missingReadingCount)}
+          {formatCount(summary.missingReadingCount, 'more reading')} within {TREND_WINDOW_DAYS} days
         </Notice>
       )}
     </Card>

@@ -4,23 +4,31 @@ import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { ReadError } from '@/shared/components/QueryContent';
 import { Text } from '@/shared/components/Text';
+import { formatShortDate } from '@/shared/format/dates';
 import { formatMeasure } from '@/shared/format/measures';
 import { useCurrentDate } from '@/shared/hooks/useCalendar';
 import { useUnits } from '@/shared/hooks/useProfile';
 import { colors, spacing } from '@/shared/theme';
 import { useMeasurementSheet } from '../hooks/useMeasurementSheet';
-import { describeMissingReadings, describeTrend, NO_TREND_MESSAGE } from '../trendText';
+import { describeTrend, NO_TREND_MESSAGE } from '../trendText';
 
 // Non-breaking spaces keep the height of the lines while the trend loads.
-const LOADING_LINES = { headline: '\u00a0', caption: '\u00a0' };
+const LOADING_LINES = { label: 'Weight trend', headline: '\u00a0', caption: '\u00a0' };
 
-function createLines(summary, textOptions) {
-  if (!summary.trend) {
-    return { caption: describeMissingReadings(summary.missingReadingCount) };
+function createLines(summary, { date, currentDate, units }) {
+  const { trend, latestReading, missingReadingCount } = summary;
+  if (trend) {
+    return {
+      label: 'Weight trend',
+      headline: formatMeasure(trend.value, 'weight', units),
+      caption: describeTrend(summary, { date, currentDate, units, dimension: 'weight' }),
+    };
   }
+  const isOld = latestReading && latestReading.date !== date;
   return {
-    headline: formatMeasure(summary.trend.value, 'weight', textOptions.units),
-    caption: describeTrend(summary, { ...textOptions, dimension: 'weight' }),
+    label: isOld ? `Weight, ${formatShortDate(latestReading.date, currentDate)}` : 'Weight',
+    headline: latestReading ? formatMeasure(latestReading.value, 'weight', units) : 'Not logged',
+    caption: `${NO_TREND_MESSAGE} (${missingReadingCount}\u00a0more)`,
   };
 }
 
@@ -30,38 +38,31 @@ export function WeightTrendCard({ date: selectedDate }) {
   const units = useUnits();
   const date = selectedDate < currentDate ? selectedDate : currentDate;
   const query = useGetWeightTrendQuery({ date });
-  const { sheet, openSheet } = useMeasurementSheet();
-  const summary = query.currentData;
-
-  if (query.isError) {
-    return <ReadError query={query} />;
-  }
-  const { headline, caption } = summary
-    ? createLines(summary, { date, currentDate, units })
+  const { sheet, logWeight } = useMeasurementSheet(date);
+  const { label, headline, caption } = query.currentData
+    ? createLines(query.currentData, { date, currentDate, units })
     : LOADING_LINES;
 
   return (
-    <Card style={styles.card}>
-      <View accessible style={styles.text}>
-        <Text variant="section" style={styles.label}>
-          Weight trend
-        </Text>
-        <Text variant={headline ? 'subheading' : 'bodyStrong'}>{headline ?? NO_TREND_MESSAGE}</Text>
-        <Text variant="caption">{caption}</Text>
-      </View>
-      <Button
-        variant="tinted"
-        accent={colors.body}
-        label="Log weight"
-        onPress={() => openSheet({ date, previousReading: summary?.latestReading })}
-      />
+    <>
+      {query.isError ? (
+        <ReadError query={query} />
+      ) : (
+        <Card style={styles.card}>
+          <View accessible style={styles.summary}>
+            <Text variant="section">{label}</Text>
+            <Text variant="subheading">{headline}</Text>
+            <Text variant="caption">{caption}</Text>
+          </View>
+          <Button variant="tinted" accent={colors.body} label="Log weight" onPress={logWeight} />
+        </Card>
+      )}
       {sheet}
-    </Card>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
-  text: { flexGrow: 1 },
-  label: { marginBottom: spacing.xs },
+  card: { flexGrow: 1, justifyContent: 'space-between' },
+  summary: { gap: spacing.xs },
 });

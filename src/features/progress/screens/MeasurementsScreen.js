@@ -13,11 +13,9 @@ import { MeasurementRow } from '../components/MeasurementRow';
 import { useMeasurementSheet } from '../hooks/useMeasurementSheet';
 
 export function MeasurementsScreen() {
-  const currentDate = useCurrentDate();
   const query = useListMeasurementsInfiniteQuery();
   const measurements = listPagedItems(query);
-  const { sheet, openSheet, editMeasurement } = useMeasurementSheet();
-  const logWeight = () => openSheet({ date: currentDate });
+  const { sheet, logWeight, editMeasurement } = useMeasurementSheet(useCurrentDate());
 
   return (
     <>

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Weight from 'lucide-react-native/icons/weight';
 import { useState } from 'react';
 import { useGetProgressQuery } from '@/api/progress';
-import { MIN_TREND_READING_COUNT } from '@/domain/trend';
+import { countDaysBetween } from '@/domain/dates';
 import { ImportHistoryLink } from '@/features/history-import';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
@@ -11,6 +11,7 @@ import { Screen } from '@/shared/components/Screen';
 import { SegmentedControl } from '@/shared/components/SegmentedControl';
 import { TabHeader } from '@/shared/components/TabHeader';
 import { useCurrentDate } from '@/shared/hooks/useCalendar';
+import { useProfile } from '@/shared/hooks/useProfile';
 import { colors } from '@/shared/theme';
 import { MaintenanceSection } from '../components/MaintenanceSection';
 import { RecentMeasurements } from '../components/RecentMeasurements';
@@ -20,8 +21,14 @@ import { WeeklyAveragesCard } from '../components/WeeklyAveragesCard';
 import { useMeasurementSheet } from '../hooks/useMeasurementSheet';
 
 const RANGE_OPTIONS = [4, 12, 26].map((value) => ({ value, label: `${value} weeks` }));
-const DEFAULT_WEEK_COUNT = 12;
+const NEW_PROFILE_DAY_COUNT = 56;
 const SKELETON_HEIGHTS = { summary: 126, chart: 294 };
+
+/** A new user's readings would fill only a corner of a longer range. */
+function getInitialWeekCount(profile, currentDate) {
+  const profileAgeDays = countDaysBetween(profile.disclaimerAcceptedAt.slice(0, 10), currentDate);
+  return profileAgeDays < NEW_PROFILE_DAY_COUNT ? 4 : 12;
+}
 
 function ProgressContent({ query, onLogWeight, onEditMeasurement }) {
   const progress = query.data;
@@ -57,9 +64,7 @@ function ProgressContent({ query, onLogWeight, onEditMeasurement }) {
           <TrendCard name="Waist" dimension="length" series={waist} range={range} />
         </>
       )}
-      {recentMeasurements.length <= MIN_TREND_READING_COUNT && (
-        <ImportHistoryLink topic="progress" />
-      )}
+      {!weight.change && <ImportHistoryLink topic="progress" />}
       <MaintenanceSection />
       <WeeklyAveragesCard weight={weight} waist={waist} />
       <RecentMeasurements measurements={recentMeasurements} onEdit={onEditMeasurement} />
@@ -69,11 +74,10 @@ function ProgressContent({ query, onLogWeight, onEditMeasurement }) {
 
 export function ProgressScreen() {
   const currentDate = useCurrentDate();
-  const [weekCount, setWeekCount] = useState(DEFAULT_WEEK_COUNT);
+  const profile = useProfile();
+  const [weekCount, setWeekCount] = useState(getInitialWeekCount(profile, currentDate));
   const query = useGetProgressQuery({ weekCount, currentDate });
-  const { sheet, openSheet, editMeasurement } = useMeasurementSheet();
-  const logWeight = () =>
-    openSheet({ date: currentDate, previousReading: query.data?.weight.summary.latestReading });
+  const { sheet, logWeight, editMeasurement } = useMeasurementSheet(currentDate);
 
   return (
     <Screen
