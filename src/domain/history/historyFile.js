@@ -13,6 +13,10 @@ function describeDateCell({ date, rowNumber }) {
   return `“${shortenText(date, MAX_QUOTED_LENGTH)}” in row ${formatNumber(rowNumber)}`;
 }
 
+function hasReadableDate(row, timestamps) {
+  return Object.values(timestamps.get(row.date).dates).some(Boolean);
+}
+
 function checkDates(rows, timestamps) {
   const unknownMonthRow = rows.find(({ date }) => timestamps.get(date).hasUnknownMonth);
   if (unknownMonthRow) {
@@ -20,8 +24,7 @@ function checkDates(rows, timestamps) {
       `Leeway doesn’t know the month name in ${describeDateCell(unknownMonthRow)}. Set the other app to English and export again, or write the dates like 2026-03-31.`,
     );
   }
-  const hasDate = [...timestamps.values()].some(({ dates }) => Object.values(dates).some(Boolean));
-  if (rows.length > 0 && !hasDate) {
+  if (rows.length > 0 && !rows.some((row) => hasReadableDate(row, timestamps))) {
     throw new UserFacingError(
       `Leeway can’t read the dates in that file, such as ${describeDateCell(rows[0])}. Write them like 2026-03-31.`,
     );
@@ -66,7 +69,7 @@ export function readHistoryFile(text) {
   checkDates(rows, timestamps);
 
   const { dateOrder, ambiguousRow } = findDateOrder(rows, timestamps);
-  const unitlessRow = rows.find(({ weight }) => weight?.value > 0 && !weight.unit);
+  const unitlessRow = rows.find((row) => row.weight?.value > 0 && !row.weight.unit && hasReadableDate(row, timestamps));
   const questions = {};
   if (unitlessRow && !layout.weightUnit) {
     const exerciseName = shortenText(unitlessRow.exerciseName ?? '', MAX_QUOTED_LENGTH);

@@ -61,6 +61,7 @@ const KCAL_NAMES = [
   'calorias',
 ];
 const REPS_NAMES = ['reps', 'repetitions', 'wiederh', 'wiederholungen', 'repeticiones'];
+const FOOD_NAMES = ['food name', 'food'];
 const UNIT_NAMES = ['weight unit', 'unit', 'units'];
 
 const MACRO_COLUMNS = {
@@ -78,7 +79,6 @@ const DAILY_LOG = {
     ...MACRO_COLUMNS,
     kcal: KCAL_NAMES,
     meal: ['meal', 'group'],
-    foodName: ['food name', 'food'],
   },
   // The weight column of a training log that no layout matches must not become body weight.
   forbiddenNames: [...REPS_NAMES, 'sets', 'set order', 'rpe', 'exercise name', 'distance unit'],
@@ -198,7 +198,14 @@ export const LAYOUTS = [
     recordTypes: ['foodEntry'],
     required: { date: ['date'], meal: ['meal'], kcal: ['calories'], carbsG: ['carbohydrates'] },
     optional: { time: ['time'], ...MACRO_COLUMNS },
-    forbiddenNames: ['weight', 'food', 'food name'],
+    forbiddenNames: ['weight', ...FOOD_NAMES],
+  },
+  {
+    // A weight beside a food's name is the portion's, not the user's.
+    source: 'Food spreadsheet',
+    recordTypes: ['foodEntry'],
+    required: { date: DATE_NAMES, foodName: FOOD_NAMES, kcal: KCAL_NAMES },
+    optional: { time: ['time'], meal: ['meal'], ...MACRO_COLUMNS },
   },
   {
     source: 'openScale',

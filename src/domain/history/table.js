@@ -18,10 +18,11 @@ function isTextCell(cell) {
 function joinOverflow(cells, surplusCount, { layout, columnsByField, delimiter }) {
   const [{ index: startIndex }] = columnsByField[layout.overflowField];
   const [{ index: weightIndex }] = columnsByField.weight;
-  const overflowCount = cells
+  const weightOffset = cells
     .slice(weightIndex, weightIndex + surplusCount + 1)
     .findIndex((cell) => !isTextCell(cell));
-  const endIndex = startIndex + Math.max(overflowCount, 0) + 1;
+  const overflowCount = weightIndex > startIndex ? Math.max(weightOffset, 0) : surplusCount;
+  const endIndex = startIndex + overflowCount + 1;
   const joinedCell = cells.slice(startIndex, endIndex).join(delimiter);
   return [...cells.slice(0, startIndex), joinedCell, ...cells.slice(endIndex)];
 }

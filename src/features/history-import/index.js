@@ -1,2 +1,10 @@
-export const ImportHistoryLink = () => null;
-export const historyImportScreens = {};
+import { ROUTES } from '@/shared/routes';
+import { ExportSpreadsheetsScreen } from './screens/ExportSpreadsheetsScreen';
+import { ImportHistoryScreen } from './screens/ImportHistoryScreen';
+
+export { ImportHistoryLink } from './components/ImportHistoryLink';
+
+export const historyImportScreens = {
+  [ROUTES.importHistory]: ImportHistoryScreen,
+  [ROUTES.exportSpreadsheets]: ExportSpreadsheetsScreen,
+};
