@@ -1,4 +1,4 @@
-// An amount is a numeric cell: `{ text, value, unit }`. `value` is NaN when `text` is not a number,
+// An amount is a numeric cell: `{ value, unit }`. `value` is NaN when the cell is not a number,
 // and `unit` is a lower-case symbol, or '' when nothing in the file states one.
 import { parseNumber } from '../numbers';
 import { CM_PER_INCH, KG_PER_LB } from '../units';
@@ -63,7 +63,7 @@ export function findDecimalMark(texts) {
  */
 export function parseAmount(text, { unit = '', allowsGrouping = false, decimalMark } = {}) {
   if (!allowsGrouping && PLAIN_NUMBER_PATTERN.test(text)) {
-    return { text, value: Number(text), unit };
+    return { value: Number(text), unit };
   }
   if (BLANK_PATTERN.test(text)) {
     return null;
@@ -75,7 +75,7 @@ export function parseAmount(text, { unit = '', allowsGrouping = false, decimalMa
   const isNegative = sign === '-' || sign === '−';
   const value = magnitude === null ? NaN : Number(`${magnitude}e${exponent ?? 0}`);
   // Subtracting from 0 avoids −0.
-  return { text, value: isNegative ? 0 - value : value, unit: cellUnit || unit };
+  return { value: isNegative ? 0 - value : value, unit: cellUnit || unit };
 }
 
 /**
