@@ -5,12 +5,12 @@ import { extractHistory } from '@/domain/history/extractHistory';
 import { readHistoryFile } from '@/domain/history/historyFile';
 import { removeStoredHistory } from '@/domain/history/removeStoredHistory';
 import { summarizeHistory } from '@/domain/history/summarizeHistory';
+import { refreshFoodsLastUse } from '@/storage/repositories/foods';
 import {
   listExerciseKeys,
   listSetsOnDates,
   listUndeletedFoods,
   listUsedDates,
-  updateLastUses,
 } from '@/storage/repositories/historyImport';
 import { findProfile } from '@/storage/repositories/profile';
 import { insertRows } from '@/storage/rows';
@@ -77,7 +77,7 @@ export function importHistory({ database, clock, createId }, { history, onProgre
   return database.runTransaction(async (transaction) => {
     const newHistory = await readNewHistory(transaction, history);
     const timestamp = clock.getCurrentTimestamp();
-    const { reusedFoods, ...foodRows } = createFoodRows(newHistory.foodEntries, {
+    const foodRows = createFoodRows(newHistory.foodEntries, {
       storedFoods: newHistory.foodEntries.length > 0 ? await listUndeletedFoods(transaction) : [],
       createId,
       timestamp,
@@ -101,7 +101,9 @@ export function importHistory({ database, clock, createId }, { history, onProgre
     for (const [tableName, rows] of tables) {
       await insertRows(transaction, tableName, rows, advanceProgress);
     }
-    await updateLastUses(transaction, reusedFoods);
+    await refreshFoodsLastUse(transaction, [
+      ...new Set(foodRows.foodEntries.map(({ foodId }) => foodId)),
+    ]);
 
     const canChangeTargets = measurements.length > 0 && (await findProfile(transaction)) !== null;
     const targetChange = canChangeTargets

@@ -1,5 +1,4 @@
 // Builds the table rows that store an imported history.
-import sortBy from 'lodash/sortBy';
 import { createSnapshot } from '@/domain/food';
 import { createFoodKey } from '@/domain/history/foodEntries';
 import { createSearchKey } from '@/domain/names';
@@ -65,55 +64,42 @@ export function createTrainingRows(importedWorkouts, { storedExercises, createId
   return rows;
 }
 
-/**
- * Returns `{ foods, foodEntries, reusedFoods }`. `reusedFoods` are the `storedFoods` that an entry
- * has used more recently, with their new `lastUsedAt`.
- */
+/** Returns `{ foods, foodEntries }`. An entry uses the one of `storedFoods` that is identical to it. */
 export function createFoodRows(importedEntries, { storedFoods, createId, timestamp }) {
   // An unlisted food is stored as deleted, like a quick add, and never joins a listed one.
   const createKey = (food, isListed) => `${isListed} ${createFoodKey(food)}`;
-  const foodsByKey = new Map(
-    sortBy(storedFoods, 'saved').map((food) => [createKey(food, true), { ...food }]),
-  );
-  const newFoods = [];
-  const usedFoods = new Set();
+  const foodIds = new Map(storedFoods.map((food) => [createKey(food, true), food.id]));
+  const foods = [];
 
-  function resolveFood(entry) {
+  function resolveFoodId(entry) {
     const key = createKey(entry, entry.isListed);
-    if (!foodsByKey.has(key)) {
-      newFoods.push({
+    if (!foodIds.has(key)) {
+      foodIds.set(key, createId());
+      foods.push({
         ...createSnapshot(entry),
-        id: createId(),
+        id: foodIds.get(key),
         searchKey: createSearchKey(entry.name),
         saved: 0,
-        lastUsedAt: null,
         deletedAt: entry.isListed ? null : timestamp,
       });
-      foodsByKey.set(key, newFoods.at(-1));
     }
-    return foodsByKey.get(key);
+    return foodIds.get(key);
   }
 
   const getMealHour = ({ meal }) => DEFAULT_MEAL_HOURS[meal];
   const foodEntries = addCreationTimes(importedEntries, getMealHour, timestamp).map((entry) => {
     const { date, meal, position, servings, createdAt } = entry;
-    const food = resolveFood(entry);
-    if (food.lastUsedAt === null || food.lastUsedAt < createdAt) {
-      food.lastUsedAt = createdAt;
-      usedFoods.add(food);
-    }
-    const snapshot = createSnapshot(entry);
+    const foodId = resolveFoodId(entry);
     return {
+      ...createSnapshot(entry),
       id: createId(),
       date,
       meal,
       position,
-      foodId: food.id,
+      foodId,
       servings,
-      ...snapshot,
       createdAt,
     };
   });
-  newFoods.forEach((food) => usedFoods.delete(food));
-  return { foods: newFoods, foodEntries, reusedFoods: [...usedFoods] };
+  return { foods, foodEntries };
 }

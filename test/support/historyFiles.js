@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { importHistory, pickHistoryFile, previewHistoryImport } from '@/services/historyImport';
+import { readTotals } from '../../scripts/inspectImport/inspectFile';
 
 const SAMPLE_DIRECTORY = path.join(__dirname, '../fixtures/history');
 
@@ -26,4 +27,9 @@ export async function importContent(context, content, answers) {
   }
   const { history } = await previewHistoryImport(context, { file, answers });
   return importHistory(context, { history });
+}
+
+/** Returns the totals that `npm run inspect-import` prints. */
+export function getTotals({ database }) {
+  return database.runRead(readTotals);
 }

@@ -178,7 +178,10 @@ describe('food entries', () => {
   });
 
   test('body fat is not a nutrient', async () => {
-    const { foodEntries } = await extract(['Date,Calories,Fat (kg),Fat %', '2026-03-02,2000,16,20']);
+    const { foodEntries } = await extract([
+      'Date,Calories,Fat (kg),Fat %',
+      '2026-03-02,2000,16,20',
+    ]);
 
     expect(foodEntries[0].fatG).toBe(0);
   });

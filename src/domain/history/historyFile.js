@@ -69,7 +69,9 @@ export function readHistoryFile(text) {
   checkDates(rows, timestamps);
 
   const { dateOrder, ambiguousRow } = findDateOrder(rows, timestamps);
-  const unitlessRow = rows.find((row) => row.weight?.value > 0 && !row.weight.unit && hasReadableDate(row, timestamps));
+  const unitlessRow = rows.find(
+    (row) => row.weight?.value > 0 && !row.weight.unit && hasReadableDate(row, timestamps),
+  );
   const questions = {};
   if (unitlessRow && !layout.weightUnit) {
     const exerciseName = shortenText(unitlessRow.exerciseName ?? '', MAX_QUOTED_LENGTH);

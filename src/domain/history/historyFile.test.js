@@ -60,7 +60,11 @@ test.each([
   ],
   ['JSON', '{"schemaVersion":1}', /JSON file/],
   ['unknown columns', 'Date,Steps\n2026-03-02,9000', /columns it needs/],
-  ['a column that only contains a known name', 'Date,Goal weight\n2026-03-02,75', /columns it needs/],
+  [
+    'a column that only contains a known name',
+    'Date,Goal weight\n2026-03-02,75',
+    /columns it needs/,
+  ],
   ['a training log without exercises', 'Date,Weight,Reps\n2026-03-02,80,5', /columns it needs/],
   [
     'several sets per row',

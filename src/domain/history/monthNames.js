@@ -17,7 +17,8 @@ const MONTH_NAMES_BY_LANGUAGE = {
   polish:
     'stycznia lutego marca kwietnia maja czerwca lipca sierpnia wrzesnia pazdziernika listopada grudnia',
   turkish: 'ocak subat mart nisan mayis haziran temmuz agustos eylul ekim kasim aralik',
-  russian: 'января февраля марта апреля мая/маи июня июля августа сентября октября ноября декабря',
+  russian:
+    'января февраля марта апреля мая/маи июня/июнь июля/июль августа сентября октября ноября декабря',
 };
 
 const MIN_ABBREVIATION_LENGTH = 3;

@@ -13,5 +13,7 @@ export const TOPIC_STYLES = {
 
 /** "2 Mar 2021 – 14 Jan 2027", or one date when both are the same. */
 export function formatHistoryRange({ startDate, endDate }) {
-  return [...new Set([startDate, endDate])].map((date) => formatDate(date, 'd MMM yyyy')).join(' – ');
+  return [...new Set([startDate, endDate])]
+    .map((date) => formatDate(date, 'd MMM yyyy'))
+    .join(' – ');
 }

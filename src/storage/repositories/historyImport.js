@@ -29,12 +29,3 @@ export function listExerciseKeys(connection) {
 export function listUndeletedFoods(connection) {
   return connection.getAllAsync('SELECT * FROM foods WHERE deletedAt IS NULL');
 }
-
-/** Sets `lastUsedAt` of each of `foods`, which are `{ id, lastUsedAt }`. */
-export function updateLastUses(connection, foods) {
-  return connection.runAsync(
-    `UPDATE foods SET lastUsedAt = uses.value ->> 1
-     FROM json_each(?) AS uses WHERE foods.id = uses.value ->> 0`,
-    [JSON.stringify(foods.map(({ id, lastUsedAt }) => [id, lastUsedAt]))],
-  );
-}

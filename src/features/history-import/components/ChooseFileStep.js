@@ -20,7 +20,8 @@ const EXPORT_GUIDES = [
   {
     ...food,
     title: 'MyFitnessPal',
-    subtitle: 'Nutrition › Export (Premium). Unzip the download for the Nutrition and Measurement files.',
+    subtitle:
+      'Nutrition › Export (Premium). Unzip the download for the Nutrition and Measurement files.',
   },
   {
     ...food,

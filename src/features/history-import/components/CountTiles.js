@@ -19,14 +19,16 @@ const TILES = [
 export function CountTiles({ counts }) {
   return (
     <Columns gap={spacing.sm}>
-      {TILES.filter(({ key }) => counts[key] > 0).map(({ key, labels: [singular, plural], accent }) => (
-        <FigureTile
-          key={key}
-          value={formatNumber(counts[key])}
-          label={counts[key] === 1 ? singular : plural}
-          accent={accent}
-        />
-      ))}
+      {TILES.filter(({ key }) => counts[key] > 0).map(
+        ({ key, labels: [singular, plural], accent }) => (
+          <FigureTile
+            key={key}
+            value={formatNumber(counts[key])}
+            label={counts[key] === 1 ? singular : plural}
+            accent={accent}
+          />
+        ),
+      )}
     </Columns>
   );
 }

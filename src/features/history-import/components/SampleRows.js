@@ -13,7 +13,9 @@ function formatDay(date) {
 function describeWorkout({ name, date, sets }, units) {
   const [{ exercise, reps, weightKg }] = sets;
   const firstSet =
-    weightKg > 0 ? `${formatMeasure(weightKg, 'weight', units)} × ${reps}` : formatCount(reps, 'rep');
+    weightKg > 0
+      ? `${formatMeasure(weightKg, 'weight', units)} × ${reps}`
+      : formatCount(reps, 'rep');
   return {
     title: name,
     subtitle: `${formatDay(date)}\n${exercise.name} · ${firstSet}`,

@@ -51,7 +51,9 @@ export function ExportSpreadsheetsScreen() {
   async function saveAll() {
     const { data } = await exportSpreadsheets({ names: namesWithRows, destination: 'directory' });
     if (data?.isSaved) {
-      showToast({ message: `${formatCount(namesWithRows.length, 'spreadsheet')} saved to your folder.` });
+      showToast({
+        message: `${formatCount(namesWithRows.length, 'spreadsheet')} saved to your folder.`,
+      });
     }
   }
 
