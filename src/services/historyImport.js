@@ -1,6 +1,5 @@
 // An import from another app: pickHistoryFile, previewHistoryImport, then importHistory.
 import sumBy from 'lodash/sumBy';
-import { UserFacingError } from '@/domain/errors';
 import { extractHistory } from '@/domain/history/extractHistory';
 import { readHistoryFile } from '@/domain/history/historyFile';
 import { removeStoredHistory } from '@/domain/history/removeStoredHistory';
@@ -14,7 +13,7 @@ import {
 } from '@/storage/repositories/historyImport';
 import { findProfile } from '@/storage/repositories/profile';
 import { insertRows } from '@/storage/rows';
-import { BYTES_PER_MB, pickTextFile } from './fileTransfer';
+import { BYTES_PER_MB, captureRefusal, pickTextFile } from './fileTransfer';
 import { createFoodRows, createTrainingRows } from './historyRows';
 import { createProgressTracker } from './progressTracker';
 import { recomputeTargetsIfNeeded } from './targets';
@@ -29,16 +28,11 @@ const READ_FAILED_MESSAGE =
  * Picks and recognises a file. Returns `{ file }`, a result of readHistoryFile with its `name`;
  * `{ refusalMessage }` for a file that cannot be imported; or `{ file: null }` on Cancel.
  */
-export async function pickHistoryFile({ files }) {
-  try {
+export function pickHistoryFile({ files }) {
+  return captureRefusal(async () => {
     const file = await pickTextFile(files, MAX_HISTORY_FILE_BYTES, READ_FAILED_MESSAGE);
     return { file: file && { name: file.name, ...readHistoryFile(file.text) } };
-  } catch (error) {
-    if (error instanceof UserFacingError) {
-      return { refusalMessage: error.message };
-    }
-    throw error;
-  }
+  });
 }
 
 async function readNewHistory(connection, history) {

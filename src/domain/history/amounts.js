@@ -71,9 +71,9 @@ export function parseAmount(text, { unit = '', allowsGrouping = false, decimalMa
   const [, sign, digits = '', exponent, cellUnit] =
     AMOUNT_PATTERN.exec(text.normalize('NFKC').toLowerCase()) ?? [];
   const isFraction = exponent !== undefined || digits.replace(/\d/g, '').trim() === decimalMark;
-  const magnitude = parseNumber(digits, { allowsGrouping: allowsGrouping && !isFraction });
+  const mantissa = parseNumber(digits, { allowsGrouping: allowsGrouping && !isFraction }) ?? NaN;
   const isNegative = sign === '-' || sign === '−';
-  const value = magnitude === null ? NaN : Number(`${magnitude}e${exponent ?? 0}`);
+  const value = exponent === undefined ? mantissa : Number(`${mantissa}e${exponent}`);
   // Subtracting from 0 avoids −0.
   return { value: isNegative ? 0 - value : value, unit: cellUnit || unit };
 }
