@@ -1,13 +1,16 @@
 // An import from another app: pickHistoryFile, previewHistoryImport, then importHistory.
+import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
 import { extractHistory } from '@/domain/history/extractHistory';
 import { readHistoryFile } from '@/domain/history/historyFile';
 import { removeStoredHistory } from '@/domain/history/removeStoredHistory';
 import { summarizeHistory } from '@/domain/history/summarizeHistory';
+import { createWorkoutKey } from '@/domain/history/workouts';
 import { refreshFoodsLastUse } from '@/storage/repositories/foods';
 import {
+  listCompletedWorkoutsOnDates,
   listExerciseKeys,
-  listSetsOnDates,
+  listSetsOfWorkouts,
   listUndeletedFoods,
   listUsedDates,
 } from '@/storage/repositories/historyImport';
@@ -35,11 +38,24 @@ export function pickHistoryFile({ files }) {
   });
 }
 
+function listDistinctDates(records) {
+  return [...new Set(records.map(({ date }) => date))];
+}
+
+/** Returns the stored workouts that have the date and name of one of `workouts`, with their sets. */
+async function readMatchingWorkouts(connection, workouts) {
+  const keys = new Set(workouts.map(createWorkoutKey));
+  const workoutsOnDates = await listCompletedWorkoutsOnDates(connection, listDistinctDates(workouts));
+  const matches = workoutsOnDates.filter((workout) => keys.has(createWorkoutKey(workout)));
+  const sets = await listSetsOfWorkouts(connection, matches.map(({ id }) => id));
+  const setsByWorkoutId = groupBy(sets, 'workoutId');
+  return matches.map((workout) => ({ ...workout, sets: setsByWorkoutId[workout.id] ?? [] }));
+}
+
 async function readNewHistory(connection, history) {
-  const listDistinctDates = (records) => [...new Set(records.map(({ date }) => date))];
   const { workouts, foodEntries, measurements } = history;
   return removeStoredHistory(history, {
-    storedSets: await listSetsOnDates(connection, listDistinctDates(workouts)),
+    storedWorkouts: await readMatchingWorkouts(connection, workouts),
     foodDates: await listUsedDates(connection, 'foodEntries', listDistinctDates(foodEntries)),
     measurementDates: await listUsedDates(
       connection,

@@ -10,7 +10,7 @@ import { pickHistoryText } from '@test/browser/support/historyImport';
 import { createStrongExport } from '../../../dev/sampleData/strongExport';
 
 const WORKOUTS_TEXT = [
-  createStrongExport({ setCount: 25_000, endDate: '2026-12-20' }),
+  createStrongExport({ setCount: 10_000, endDate: '2026-12-20' }),
   '2026-12-20 07:10:00,"Full body",51m,"Deadlift (Barbell)",Rest Timer,0,0,0,120,,,',
   '2026-12-20 07:10:00,"Full body",51m,"Running",1,0,0,2.1,900,,,',
   '2026-12-20 07:10:00,"Full body",51m,"Deadlift (Barbell)",5,140,555,0,0,,,',
@@ -83,7 +83,7 @@ const IMPORT_SCENES = [
   {
     name: 'history-import-done',
     async run(page) {
-      await previewText(page, WORKOUTS_TEXT);
+      await previewText(page, DAILY_LOG_TEXT);
       await press(page, 'Add to Leeway');
       await getControl(page, 'Done').waitFor();
     },
@@ -92,7 +92,7 @@ const IMPORT_SCENES = [
 
 export const scenes = [
   ...IMPORT_SCENES.map((scene) => ({ data: '1-week', isFullHeight: true, ...scene })),
-  { name: 'history-export', data: '5-years', isFullHeight: true, run: openExport },
+  { name: 'history-export', data: '12-weeks', isFullHeight: true, run: openExport },
   {
     name: 'history-export-first-use',
     async run(page) {

@@ -1,15 +1,12 @@
 import groupBy from 'lodash/groupBy';
 import { SKIP_REASONS, skipRows } from './skipReasons';
-import { isSameWorkout } from './workouts';
+import { createWorkoutKey, hasSameSets } from './workouts';
 
-function findStoredWorkouts(workouts, storedSets) {
-  const unmatchedByDate = groupBy(
-    Object.values(groupBy(storedSets, 'workoutId')),
-    ([set]) => set.date,
-  );
+function filterByStoredMatch(workouts, storedWorkouts) {
+  const unmatchedByKey = groupBy(storedWorkouts, createWorkoutKey);
   return workouts.filter((workout) => {
-    const candidates = unmatchedByDate[workout.date] ?? [];
-    const matchIndex = candidates.findIndex((sets) => isSameWorkout(workout, sets));
+    const candidates = unmatchedByKey[createWorkoutKey(workout)] ?? [];
+    const matchIndex = candidates.findIndex(({ sets }) => hasSameSets(workout, sets));
     if (matchIndex >= 0) {
       // Each stored workout matches once, so a second identical workout on that day is still added.
       candidates.splice(matchIndex, 1);
@@ -29,11 +26,11 @@ function excludeRecords(records, excludedRecords) {
 }
 
 /**
- * Returns `history` with what is already stored moved to its `skippedRows`. `storedSets` are the
- * sets of completed workouts; `foodDates` and `measurementDates` are the dates that have data.
+ * Returns `history` with what is already stored moved to its `skippedRows`. `storedWorkouts` are
+ * `{ date, name, sets }`; `foodDates` and `measurementDates` are the dates that have data.
  */
-export function removeStoredHistory(history, { storedSets, foodDates, measurementDates }) {
-  const workouts = findStoredWorkouts(history.workouts, storedSets);
+export function removeStoredHistory(history, { storedWorkouts, foodDates, measurementDates }) {
+  const workouts = filterByStoredMatch(history.workouts, storedWorkouts);
   const foodEntries = filterByDate(history.foodEntries, foodDates);
   const measurements = filterByDate(history.measurements, measurementDates);
   return {

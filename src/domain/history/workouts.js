@@ -59,12 +59,16 @@ export function groupWorkouts(items) {
   });
 }
 
-/** `storedSets` are one stored workout's `{ workoutName, exerciseKey, reps, weightKg }`, in order. */
-export function isSameWorkout(workout, storedSets) {
+/** Returns a key that is equal for workouts with the same date and name. */
+export function createWorkoutKey({ date, name }) {
+  return `${date} ${createNameKey(name)}`;
+}
+
+/** `storedSets` are one stored workout's `{ exerciseKey, reps, weightKg }`, in order. */
+export function hasSameSets({ sets }, storedSets) {
   return (
-    workout.sets.length === storedSets.length &&
-    createNameKey(workout.name) === createNameKey(storedSets[0].workoutName) &&
-    workout.sets.every(
+    sets.length === storedSets.length &&
+    sets.every(
       ({ exercise, reps, weightKg }, index) =>
         exercise.nameKey === storedSets[index].exerciseKey &&
         reps === storedSets[index].reps &&

@@ -1,15 +1,20 @@
-// What a history import compares its records with. Each `dates` array is bound as JSON.
+// What a history import compares its records with. Each array is bound as JSON.
 
-/** Returns the sets of the completed workouts on `dates`, in order within each workout. */
-export function listSetsOnDates(connection, dates) {
+export function listCompletedWorkoutsOnDates(connection, dates) {
   return connection.getAllAsync(
-    `SELECT workoutId, date, workouts.name AS workoutName, nameKey AS exerciseKey, reps, weightKg
-     FROM workouts
-     JOIN workoutSets ON workoutId = workouts.id
-     JOIN exercises ON exercises.id = exerciseId
-     WHERE status = 'completed' AND date IN (SELECT value FROM json_each(?))
-     ORDER BY position`,
+    `SELECT id, date, name FROM workouts
+     WHERE status = 'completed' AND date IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(dates)],
+  );
+}
+
+/** Returns the sets of the workouts with `workoutIds`, in order within each workout. */
+export function listSetsOfWorkouts(connection, workoutIds) {
+  return connection.getAllAsync(
+    `SELECT workoutId, nameKey AS exerciseKey, reps, weightKg
+     FROM workoutSets JOIN exercises ON exercises.id = exerciseId
+     WHERE workoutId IN (SELECT value FROM json_each(?)) ORDER BY workoutId, position`,
+    [JSON.stringify(workoutIds)],
   );
 }
 

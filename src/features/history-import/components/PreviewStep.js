@@ -30,7 +30,7 @@ function SkippedRows({ skipSummaries }) {
 export function PreviewStep({ file, summary, progress, onChangeAnswers, onConfirm, onCancel }) {
   const { isEmpty, counts, samples, skipSummaries } = summary;
   const buttons = isEmpty ? (
-    <Button label="Choose another file" onPress={onCancel} />
+    <Button label="Import another file" onPress={onCancel} />
   ) : (
     <>
       <Button label="Add to Leeway" onPress={onConfirm} />
@@ -45,7 +45,7 @@ export function PreviewStep({ file, summary, progress, onChangeAnswers, onConfir
       </ScreenIntro>
       {!isEmpty && <CountTiles counts={counts} />}
       <Notice icon={FileText}>{file.name}</Notice>
-      {!isEmpty && <SectionLabel>Newest in the file</SectionLabel>}
+      {!isEmpty && <SectionLabel>Newest to be added</SectionLabel>}
       <SampleRows samples={samples} />
       {onChangeAnswers && (
         <Button

@@ -71,7 +71,7 @@ export function ExportSpreadsheetsScreen() {
 
   return (
     <Screen header={<StackHeader title="Export as spreadsheets" />} footer={footer}>
-      <ScreenIntro title="Take your numbers with you">
+      <ScreenIntro title="Take it with you">
         {`CSV files for Excel, Numbers or Google Sheets, in ${UNIT_NAMES[units]}. Leeway can import them again.`}
       </ScreenIntro>
       <QueryContent query={query} skeletonHeight={LIST_HEIGHT}>
