@@ -45,9 +45,15 @@ function listDistinctDates(records) {
 /** Returns the stored workouts that have the date and name of one of `workouts`, with their sets. */
 async function readMatchingWorkouts(connection, workouts) {
   const keys = new Set(workouts.map(createWorkoutKey));
-  const workoutsOnDates = await listCompletedWorkoutsOnDates(connection, listDistinctDates(workouts));
+  const workoutsOnDates = await listCompletedWorkoutsOnDates(
+    connection,
+    listDistinctDates(workouts),
+  );
   const matches = workoutsOnDates.filter((workout) => keys.has(createWorkoutKey(workout)));
-  const sets = await listSetsOfWorkouts(connection, matches.map(({ id }) => id));
+  const sets = await listSetsOfWorkouts(
+    connection,
+    matches.map(({ id }) => id),
+  );
   const setsByWorkoutId = groupBy(sets, 'workoutId');
   return matches.map((workout) => ({ ...workout, sets: setsByWorkoutId[workout.id] ?? [] }));
 }

@@ -11,9 +11,13 @@ export const TOPIC_STYLES = {
   measurements: { icon: Scale, accent: colors.body },
 };
 
+export function preventLineBreaks(text) {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 /** "2 Mar 2021 – 14 Jan 2027", or one date when both are the same. */
 export function formatHistoryRange({ startDate, endDate }) {
   return [...new Set([startDate, endDate])]
-    .map((date) => formatDate(date, 'd MMM yyyy'))
+    .map((date) => preventLineBreaks(formatDate(date, 'd MMM yyyy')))
     .join(' – ');
 }

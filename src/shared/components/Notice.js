@@ -24,5 +24,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm + 2,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

@@ -1,5 +1,5 @@
 import FileText from 'lucide-react-native/icons/file-text';
-import { formatNumber } from '@/domain/numbers';
+import { formatCount, formatNumber } from '@/domain/numbers';
 import { Button } from '@/shared/components/Button';
 import { ListRow } from '@/shared/components/ListRow';
 import { Notice } from '@/shared/components/Notice';
@@ -19,7 +19,7 @@ function SkippedRows({ skipSummaries }) {
           key={reason}
           title={reason}
           subtitle={`${rowCount === 1 ? 'Row' : 'First in row'} ${formatNumber(firstRowNumber)}`}
-          value={formatNumber(rowCount)}
+          value={formatCount(rowCount, 'row')}
         />
       ))}
     </RowGroup>

@@ -1,10 +1,10 @@
-import { MEAL_LABELS } from '@/domain/meals';
 import { formatCount, formatNumber } from '@/domain/numbers';
 import { ListRow } from '@/shared/components/ListRow';
 import { RowGroup } from '@/shared/components/RowGroup';
 import { formatDate } from '@/shared/format/dates';
 import { formatMeasure } from '@/shared/format/measures';
 import { useUnits } from '@/shared/hooks/useProfile';
+import { preventLineBreaks } from '../presentation';
 
 function formatDay(date) {
   return formatDate(date, 'ccc d MMM yyyy');
@@ -18,15 +18,14 @@ function describeWorkout({ name, date, sets }, units) {
       : formatCount(reps, 'rep');
   return {
     title: name,
-    subtitle: `${formatDay(date)}\n${exercise.name} · ${firstSet}`,
-    value: formatCount(sets.length, 'set'),
+    subtitle: `${formatDay(date)} · ${formatCount(sets.length, 'set')}\n${exercise.name} · ${preventLineBreaks(firstSet)}`,
   };
 }
 
-function describeFoodEntry({ name, date, meal, kcal, servings }) {
+function describeFoodEntry({ name, date, kcal, servings }) {
   return {
     title: name,
-    subtitle: `${formatDay(date)} · ${MEAL_LABELS[meal]}`,
+    subtitle: formatDay(date),
     value: `${formatNumber(kcal * servings)} kcal`,
   };
 }

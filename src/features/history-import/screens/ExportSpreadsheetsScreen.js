@@ -70,7 +70,7 @@ export function ExportSpreadsheetsScreen() {
     );
 
   return (
-    <Screen header={<StackHeader title="Export as spreadsheets" />} footer={footer}>
+    <Screen header={<StackHeader title="Spreadsheets" />} footer={footer}>
       <ScreenIntro title="Take it with you">
         {`CSV files for Excel, Numbers or Google Sheets, in ${UNIT_NAMES[units]}. Leeway can import them again.`}
       </ScreenIntro>
