@@ -1,7 +1,7 @@
 // Every service that logs food returns `{ entries }`: the new rows.
 import { addDays } from '@/domain/dates';
 import { parseInput, UserFacingError } from '@/domain/errors';
-import { foodEntrySchema, foodSchema, portionSchema, QUICK_ADD_NAME } from '@/domain/food';
+import { createSnapshot, foodSchema, portionSchema, QUICK_ADD_NAME } from '@/domain/food';
 import { MEALS } from '@/domain/meals';
 import {
   deleteEntriesById,
@@ -23,16 +23,23 @@ function refreshLastUse(transaction, entries) {
 /** Adds `items`, each a snapshot with `foodId`, `meal` and `servings`, after the entries on `date`. */
 async function appendEntries(transaction, { clock, createId }, date, items) {
   const firstPosition = await findNextEntryPosition(transaction, date);
+  const createdAt = clock.getCurrentTimestamp();
   const entries = items.map((item, index) => ({
-    ...parseInput(foodEntrySchema, { ...item, date }),
+    ...createSnapshot(item),
+    ...parseInput(portionSchema, { date, meal: item.meal, servings: item.servings }),
     id: createId(),
     foodId: item.foodId,
     position: firstPosition + index,
-    createdAt: clock.getCurrentTimestamp(),
+    createdAt,
   }));
   await insertEntries(transaction, entries);
   await refreshLastUse(transaction, entries);
   return { entries };
+}
+
+async function appendFood(transaction, context, foodId, { date, meal, servings }) {
+  const food = await requireFood(transaction, foodId);
+  return appendEntries(transaction, context, date, [{ ...food, foodId, meal, servings }]);
 }
 
 /**
@@ -48,29 +55,31 @@ export function getFoodLog({ database }, { date }) {
   });
 }
 
-export function logFood(context, { foodId, date, meal, servings }) {
-  return context.database.runTransaction(async (transaction) => {
-    const food = await requireFood(transaction, foodId);
-    return appendEntries(transaction, context, date, [{ ...food, foodId, meal, servings }]);
-  });
+export function logFood(context, { foodId, ...portion }) {
+  return context.database.runTransaction((transaction) =>
+    appendFood(transaction, context, foodId, portion),
+  );
 }
 
 /** `food` has the fields of foodSchema and `saved`. */
-export function logNewFood(context, { food, date, meal, servings }) {
+export function logNewFood(context, { food, ...portion }) {
   return context.database.runTransaction(async (transaction) => {
     const foodId = await findOrInsertFood(transaction, context.createId, food);
-    return appendEntries(transaction, context, date, [{ ...food, foodId, meal, servings }]);
+    return appendFood(transaction, context, foodId, portion);
   });
 }
 
 /** The food is created soft-deleted, so that it stays out of Recent and search. */
 export function logQuickAdd(context, { kcal, proteinG, date, meal }) {
   return context.database.runTransaction(async (transaction) => {
-    const food = parseInput(foodSchema, { name: QUICK_ADD_NAME, kcal, proteinG });
-    const foodId = context.createId();
-    const deletedAt = context.clock.getCurrentTimestamp();
-    await insertFood(transaction, { id: foodId, ...food, saved: false, deletedAt });
-    return appendEntries(transaction, context, date, [{ ...food, foodId, meal, servings: 1 }]);
+    const id = context.createId();
+    await insertFood(transaction, {
+      id,
+      ...parseInput(foodSchema, { name: QUICK_ADD_NAME, kcal, proteinG }),
+      saved: false,
+      deletedAt: context.clock.getCurrentTimestamp(),
+    });
+    return appendFood(transaction, context, id, { date, meal, servings: 1 });
   });
 }
 

@@ -4,6 +4,7 @@ import { expect, test } from './support/fixtures';
 import { logLongestFood, LONGEST_FOOD } from './support/food';
 import { openApp } from './support/preview';
 
+const RESIZE_SETTLE_TIME_MS = 500;
 const LONGEST_FOOD_ROW = new RegExp(`^${LONGEST_FOOD.Name},`);
 
 test.beforeEach(({ page, previewUrl }) => openApp(page, previewUrl, { data: '1-week' }));
@@ -104,7 +105,7 @@ for (const { name, open, visibleText, rootSelector = '#root' } of LARGE_TEXT_VIE
 
     await page.evaluate(() => Object.assign(window, { fontScale: 2 }) && null);
     await page.setViewportSize({ width: 375, height: 812 });
-    await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+    await page.waitForTimeout(RESIZE_SETTLE_TIME_MS);
     await page.evaluate(scaleText, 2);
 
     const root = page.locator(rootSelector);

@@ -46,13 +46,18 @@ export function listSavedFoods(connection, cursor, limit) {
 export function listMatchingFoods(connection, searchText, limit) {
   const searchKey = createSearchKey(searchText);
   const words = searchKey.split(' ');
-  // instr has no wildcards, so "%" and "_" match themselves.
+  // instr has no wildcards, so "%" and "_" match themselves. The limit is applied before the
+  // remembered servings are looked up.
   return connection.getAllAsync(
-    `SELECT ${LISTED_COLUMNS} FROM foods
-     WHERE deletedAt IS NULL AND ${words.map(() => 'instr(searchKey, ?) > 0').join(' AND ')}
-     ORDER BY searchKey = ? DESC, instr(' ' || searchKey, ?) > 0 DESC, lastUsedAt DESC, searchKey
-     LIMIT ?`,
-    [...words, searchKey, ` ${searchKey}`, limit],
+    `WITH matches AS (
+       SELECT rowid AS foodRowId, (searchKey = ?) + (instr(' ' || searchKey, ?) > 0) AS relevance
+       FROM foods
+       WHERE deletedAt IS NULL AND ${words.map(() => 'instr(searchKey, ?) > 0').join(' AND ')}
+       ORDER BY relevance DESC, lastUsedAt DESC LIMIT ?
+     )
+     SELECT ${LISTED_COLUMNS} FROM matches CROSS JOIN foods ON foods.rowid = foodRowId
+     ORDER BY relevance DESC, lastUsedAt DESC`,
+    [searchKey, ` ${searchKey}`, ...words, limit],
   );
 }
 

@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useRef, useState } from 'react';
 import { useEditEntryMutation } from '@/api/foodEntries';
 import { Button } from '@/shared/components/Button';
@@ -38,7 +38,7 @@ export function EditEntrySheet({ entry, onDelete, onClose }) {
       <MealSelector value={meal} onChange={setMeal} />
       <Button
         variant="plain"
-        icon={Trash}
+        icon={Trash2}
         accent={colors.error}
         label="Delete"
         onPress={deleteEntry}

@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -15,7 +15,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 function renderDeleteBackground() {
   return (
     <View aria-hidden style={styles.deleteBackground}>
-      <Trash color={colors.page} size={sizes.icon} />
+      <Trash2 color={colors.page} size={sizes.icon} />
     </View>
   );
 }
@@ -23,6 +23,8 @@ function renderDeleteBackground() {
 /** A leftward swipe calls `onDelete(entry)`, and the row slides back if that resolves with false. */
 export const EntryRow = memo(function EntryRow({ entry, onPress, onDelete }) {
   const swipeableRef = useRef(null);
+  // The row moves with the pointer, so the end of a swipe can also arrive as a press.
+  const isSwipedRef = useRef(false);
 
   async function deleteEntry() {
     if (!(await onDelete(entry))) {
@@ -37,6 +39,8 @@ export const EntryRow = memo(function EntryRow({ entry, onPress, onDelete }) {
       rightThreshold={DELETE_DISTANCE}
       overshootRight={false}
       renderRightActions={renderDeleteBackground}
+      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+      onSwipeableClose={() => (isSwipedRef.current = false)}
       onSwipeableWillOpen={deleteEntry}
       childrenContainerStyle={styles.row}
     >
@@ -47,7 +51,7 @@ export const EntryRow = memo(function EntryRow({ entry, onPress, onDelete }) {
         aria-label={`${entry.name}, ${describePortion(entry)}`}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={deleteEntry}
-        onPress={() => onPress(entry)}
+        onPress={() => !isSwipedRef.current && onPress(entry)}
       />
     </ReanimatedSwipeable>
   );

@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useCreateFoodMutation, useDeleteFoodMutation, useEditFoodMutation } from '@/api/foods';
 import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
@@ -50,7 +50,7 @@ export function FoodEditorScreen({ route }) {
         <StackHeader title={food ? 'Edit food' : 'New food'}>
           {food && (
             <IconButton
-              icon={Trash}
+              icon={Trash2}
               accent={colors.error}
               label="Delete food"
               onPress={deleteWithUndo}
