@@ -121,6 +121,7 @@ export function importHistory({ database, clock, createId }, { history, onProgre
       ...new Set(foodRows.foodEntries.map(({ foodId }) => foodId)),
     ]);
 
+    // `npm run inspect-import` imports into a database that has no profile.
     const canChangeTargets = measurements.length > 0 && (await findProfile(transaction)) !== null;
     const targetChange = canChangeTargets
       ? await recomputeTargetsIfNeeded(transaction, clock)

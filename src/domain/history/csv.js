@@ -51,7 +51,7 @@ function findHeader(text) {
   throw new UserFacingError(
     /^\s*[{[]/.test(text)
       ? 'That’s a JSON file, not a CSV file. To restore a Leeway backup, go to More and import it as a backup.'
-      : 'Leeway couldn’t find the columns it needs. The file needs a Date column, and a Weight or Calories column. Workouts need Date, Exercise, Weight and Reps, with one set per row.',
+      : 'Leeway couldn’t find the columns it needs. The file needs a Date column, and a Weight or Calories column. Workouts need Date, Exercise, Weight and Reps, with one set per row. If the names are in another language, export again in English.',
   );
 }
 

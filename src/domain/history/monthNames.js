@@ -16,6 +16,16 @@ const MONTH_NAMES_BY_LANGUAGE = {
     'januari februari marts april maj juni juli augusti september oktober november desember',
   polish:
     'stycznia lutego marca kwietnia maja czerwca lipca sierpnia wrzesnia pazdziernika listopada grudnia',
+  czech:
+    'ledna unora brezna dubna kvetna cervna/cvn cervence/cvc srpna zari rijna listopadu prosince',
+  hungarian:
+    'januar februar marcius aprilis majus junius julius augusztus szeptember oktober november december',
+  romanian:
+    'ianuarie februarie martie aprilie mai iunie iulie august septembrie octombrie noiembrie decembrie',
+  indonesian:
+    'januari februari maret april mei juni juli agustus/agt september oktober november desember',
+  ukrainian:
+    'січня лютого березня квітня травня червня липня серпня вересня жовтня листопада грудня',
   turkish: 'ocak subat mart nisan mayis haziran temmuz agustos eylul ekim kasim aralik',
   russian:
     'января февраля марта апреля мая/маи июня/июнь июля/июль августа сентября октября ноября декабря',

@@ -33,30 +33,17 @@ test.each([
   });
 });
 
-test.each([
-  'en',
-  'de',
-  'fr',
-  'es',
-  'pt',
-  'it',
-  'nl',
-  'sv',
-  'da',
-  'nb',
-  'pl',
-  'tr',
-  'ru',
-  'ja',
-  'ko',
-])('reads every abbreviated month name of the locale %s', (locale) => {
-  for (let month = 1; month <= 12; month += 1) {
-    const dateTime = DateTime.utc(2026, month, 5);
-    const monthName = dateTime.toLocaleString({ month: 'short' }, { locale });
+test.each('en de fr es pt it nl sv da nb pl cs hu ro id uk tr ru ja ko'.split(' '))(
+  'reads every abbreviated month name of the locale %s',
+  (locale) => {
+    for (let month = 1; month <= 12; month += 1) {
+      const dateTime = DateTime.utc(2026, month, 5);
+      const monthName = dateTime.toLocaleString({ month: 'short' }, { locale });
 
-    expect(parseTimestamp(`5 ${monthName} 2026`).dates['day-first']).toBe(dateTime.toISODate());
-  }
-});
+      expect(parseTimestamp(`5 ${monthName} 2026`).dates['day-first']).toBe(dateTime.toISODate());
+    }
+  },
+);
 
 test('gives both readings of a numeric date', () => {
   expect(parseTimestamp('3/2/26').dates).toEqual({
