@@ -1,4 +1,5 @@
 // Steps that the review services run inside their own read or transaction.
+import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import round from 'lodash/round';
@@ -26,7 +27,8 @@ export async function calculateReviews(connection, weekStarts) {
   }
   const startDate = weekStarts.at(-1);
   const endDate = getWeekEnd(weekStarts[0]);
-  const daysByWeek = groupByWeek(await readDays(connection, startDate, endDate));
+  const weeks = chunk(await readDays(connection, startDate, endDate), DAYS_PER_WEEK);
+  const daysByWeek = keyBy(weeks, ([monday]) => monday.date);
   const workoutsByWeek = groupByWeek(await listWorkoutSetCounts(connection, startDate, endDate));
   const measurementsByWeek = groupByWeek(
     await listMeasurementsInRange(connection, addDays(startDate, -DAYS_PER_WEEK), endDate),
