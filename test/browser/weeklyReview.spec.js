@@ -1,4 +1,4 @@
-import { completeOnboarding, getControl } from './support/actions';
+import { completeOnboarding, getControl, openTab, press } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { createPhonePage, openApp } from './support/preview';
 import { relaunchAt } from './support/relaunch';
@@ -36,3 +36,14 @@ for (const { timezoneId, sunday, monday, week } of WEEKS) {
     await page.context().close();
   });
 }
+
+test('the list loads older weeks when its end is in view', async ({ page, previewUrl }) => {
+  await openApp(page, previewUrl, { data: '12-weeks' });
+  await relaunchAt(page, '2027-03-03T08:00');
+  await openTab(page, 'More');
+  await press(page, 'Weekly reviews');
+
+  await getControl(page, /^2 – 8 Nov 2026/).scrollIntoViewIfNeeded();
+
+  await expect(getControl(page, /^19 – 25 Oct 2026/)).toBeAttached();
+});

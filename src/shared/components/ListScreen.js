@@ -46,6 +46,8 @@ export function ListScreen({
           ListHeaderComponentStyle={styles.listHeader}
           ListEmptyComponent={query.isError ? <ReadError query={query} /> : placeholder}
           onEndReached={loadNextPage}
+          // In screen heights. Without it, a page loads only within 2 points of the end.
+          onEndReachedThreshold={1}
           contentContainerStyle={contentStyle}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
