@@ -58,11 +58,25 @@ function createRun(start, ...controlNames) {
   };
 }
 
+/** Returns the loading and read-failure scenes of the screen that `controlName` opens. */
+function createReadScenes({ name, start, controlName, sqlPattern }) {
+  const faults = { loading: stallStatements, 'read-failure': failStatements };
+  return Object.entries(faults).map(([stateName, injectFault]) => ({
+    name: `${name}-${stateName}`,
+    data: '1-week',
+    async run(page) {
+      await start(page);
+      await injectFault(page, sqlPattern);
+      await press(page, controlName);
+    },
+  }));
+}
+
 const openTraining = (page) => openTab(page, 'Training');
 
 const LIST_SCENES = [
   { name: 'training-empty', run: openEmptyTraining },
-  { name: 'training-list', data: '5-years', run: openTraining },
+  { name: 'training-list', data: '12-weeks', run: openTraining },
   {
     name: 'training-list-draft',
     data: '1-week',
@@ -103,6 +117,12 @@ const LIST_SCENES = [
 ];
 
 const WORKOUT_SCENES = [
+  ...createReadScenes({
+    name: 'training-editor',
+    start: openTraining,
+    controlName: /^Repeat Upper A/,
+    sqlPattern: /FROM exercises/,
+  }),
   { name: 'training-editor-empty', run: createRun(openEmptyTraining, 'New workout') },
   { name: 'training-editor', data: '12-weeks', run: logPersonalBest },
   { name: 'training-editor-imperial', data: '12-weeks', units: 'imperial', run: repeatWorkout },
@@ -174,6 +194,12 @@ const WORKOUT_SCENES = [
 ];
 
 const EXERCISE_SCENES = [
+  ...createReadScenes({
+    name: 'training-exercise',
+    start: openExercises,
+    controlName: /^Deadlift/,
+    sqlPattern: /SELECT DISTINCT workoutId/,
+  }),
   { name: 'training-exercises-empty', run: createRun(openEmptyTraining, 'Exercises') },
   { name: 'training-exercises', data: '12-weeks', run: openExercises },
   { name: 'training-exercise', data: '12-weeks', run: openExercise },
@@ -188,7 +214,7 @@ const EXERCISE_SCENES = [
     data: '12-weeks',
     run: (page) => openExercise(page, /^Pull-up/),
   },
-  { name: 'training-exercise-longest', run: createRun(logLongestWorkout, 'Finish', /^Single-arm/) },
+  { name: 'training-exercise-longest', run: createRun(logLongestWorkout, 'Finish', /499\.75/) },
   { name: 'training-exercise-no-history', run: createRun(logLongestWorkout, /progress$/) },
   {
     name: 'training-exercise-rename',

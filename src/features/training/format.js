@@ -48,14 +48,14 @@ export function formatSetProgress({ setCount, completedSetCount }) {
 }
 
 /** "5 exercises · 17 sets · 6,840 kg", for a workout summary. A draft has no volume yet. */
-export function describeWorkout(summary, units) {
+export function describeWorkout(summary, { units, isNarrow }) {
   const { status, exerciseCount, volumeKg } = summary;
   if (exerciseCount === 0) {
     return 'No exercises yet';
   }
   const volumeText = `${formatWeightFigure(volumeKg, units, 0)} ${getUnitSymbol('weight', units)}`;
   return joinParts([
-    formatCount(exerciseCount, 'exercise'),
+    !isNarrow && formatCount(exerciseCount, 'exercise'),
     formatSetProgress(summary),
     status === 'completed' && volumeKg > 0 && volumeText,
   ]);

@@ -12,6 +12,7 @@ import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { formatDate, formatShortDate, formatSpokenDate } from '@/shared/format/dates';
 import { useCurrentDate } from '@/shared/hooks/useCalendar';
+import { useLayoutMode } from '@/shared/hooks/useLayoutMode';
 import { useUnits } from '@/shared/hooks/useProfile';
 import { colors, spacing, surfaces } from '@/shared/theme';
 import { describeWorkout, PHASE_LABELS } from '../format';
@@ -33,13 +34,14 @@ function usePersonalBestCount(workout) {
 export const WorkoutRow = memo(function WorkoutRow({ workout, isFirstOfMonth }) {
   const currentDate = useCurrentDate();
   const units = useUnits();
+  const { isNarrow } = useLayoutMode();
   const { openWorkout, startWorkout } = useWorkoutNavigation();
   const bestCount = usePersonalBestCount(workout);
   const { id, date, name } = workout;
   const isDraft = workout.status === 'draft';
   const bestsLabel = bestCount > 0 ? formatCount(bestCount, 'best') : null;
   const badgeLabel = isDraft ? PHASE_LABELS[getWorkoutPhase(workout, currentDate)] : bestsLabel;
-  const description = describeWorkout(workout, units);
+  const description = describeWorkout(workout, { units, isNarrow });
   const isCurrentYear = date.slice(0, 4) === currentDate.slice(0, 4);
   const shortName = `${name}, ${formatShortDate(date, currentDate)}`;
 
@@ -64,7 +66,7 @@ export const WorkoutRow = memo(function WorkoutRow({ workout, isFirstOfMonth }) 
           </View>
           <View style={styles.text}>
             <View style={styles.titleLine}>
-              <Text variant="subheading" style={styles.name}>
+              <Text variant="subheading" numberOfLines={3} style={styles.name}>
                 {name}
               </Text>
               {badgeLabel && (

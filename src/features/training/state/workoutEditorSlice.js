@@ -79,7 +79,7 @@ export const workoutEditorSlice = createSlice({
     builder.addMatcher(workoutsApi.endpoints.loadEditorWorkout.matchFulfilled, (_, { payload }) => {
       const { sets, exercisesById } = payload;
       const { name } = payload.workout;
-      // The default name is the field's placeholder, so typing replaces it.
+      // The default name is edited as a blank field, which saving turns back into it.
       const workout = { ...payload.workout, name: name === DEFAULT_WORKOUT_NAME ? '' : name };
       return { ...INITIAL_STATE, workout, sets, exercisesById, original: { workout, sets } };
     });

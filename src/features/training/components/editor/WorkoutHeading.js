@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { MAX_NAME_LENGTH } from '@/domain/names';
-import { DEFAULT_WORKOUT_NAME } from '@/domain/workout';
 import { DateButton } from '@/shared/components/DateButton';
 import { TextInput } from '@/shared/components/TextInput';
 import { useCurrentDate } from '@/shared/hooks/useCalendar';
@@ -11,7 +10,9 @@ import { sizes, spacing } from '@/shared/theme';
 import { selectWorkout } from '../../state/editorSelectors';
 import { workoutFieldsChanged } from '../../state/workoutEditorSlice';
 
-const MAX_TITLE_LENGTH = 11;
+// The longest names that fit beside the date button in the large and the small type.
+const MAX_LARGE_NAME_LENGTH = 11;
+const MAX_SMALL_NAME_LENGTH = 15;
 
 /** The workout's name and date. Only a draft can move to a date after today. */
 export const WorkoutHeading = memo(function WorkoutHeading() {
@@ -19,18 +20,19 @@ export const WorkoutHeading = memo(function WorkoutHeading() {
   const currentDate = useCurrentDate();
   const { isNarrow, isLargeText } = useLayoutMode();
   const { name, date, status } = useSelector(selectWorkout);
+  const isStacked = isLargeText || name.length > MAX_SMALL_NAME_LENGTH;
   const latestDate = date > currentDate ? date : currentDate;
 
   return (
-    <View style={isLargeText ? styles.column : styles.row}>
+    <View style={isStacked ? styles.column : styles.row}>
       <TextInput
         aria-label="Workout name"
-        placeholder={DEFAULT_WORKOUT_NAME}
-        variant={isNarrow || name.length > MAX_TITLE_LENGTH ? 'heading' : 'largeTitle'}
+        placeholder="Add a name"
+        variant={isNarrow || name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'largeTitle'}
         value={name}
         maxLength={MAX_NAME_LENGTH}
         onChangeText={(text) => dispatch(workoutFieldsChanged({ name: text }))}
-        style={[styles.name, !isLargeText && styles.nameInRow]}
+        style={[styles.name, !isStacked && styles.nameInRow]}
       />
       <DateButton
         value={date}
@@ -43,7 +45,7 @@ export const WorkoutHeading = memo(function WorkoutHeading() {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
-  column: { gap: spacing.sm },
-  name: { minHeight: sizes.touchTarget },
+  column: { alignItems: 'flex-start', gap: spacing.xs },
+  name: { alignSelf: 'stretch', minHeight: sizes.touchTarget },
   nameInRow: { flex: 1 },
 });
