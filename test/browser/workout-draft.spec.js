@@ -60,7 +60,10 @@ test('edge case, Keyboard: the last of 12 sets is visible, and Finish works at o
   page,
 }) => {
   await page.setViewportSize({ ...SMALL_PHONE, height: SMALL_PHONE.height - KEYBOARD_HEIGHT });
-  await enterSets(page, Array(12).fill(['100', '5']));
+  await enterSets(
+    page,
+    Array.from({ length: 12 }, (_, index) => ['100', String(index + 1)]),
+  );
   const input = page.getByLabel('Squat set 12 reps');
 
   // A trial click fails if the footer covers the input.
