@@ -34,18 +34,26 @@ function fitExpenditure({ days, segments }) {
   return fitCommonSlope(segments.map((segment) => segment.map(createPoint)));
 }
 
+/** Returns the sum over all pairs i, j of coefficient(i) × coefficient(j) × their correlation. */
+function sumCorrelatedCoefficients(points) {
+  let total = 0;
+  // The earlier coefficients, each multiplied by its correlation with the current point.
+  let earlierSum = 0;
+  points.forEach(({ x, coefficient }, index) => {
+    earlierSum *= DAILY_NOISE_CORRELATION ** (x - (points[index - 1]?.x ?? x));
+    total += coefficient ** 2 + 2 * coefficient * earlierSum;
+    earlierSum += coefficient;
+  });
+  return total;
+}
+
 /** Returns the slope's variance from scale noise, which is correlated between nearby days. */
 function calculateScaleVariance(points) {
   const noiseVariance =
     (sumBy(points, ({ residual, weight }) => weight * residual ** 2) +
       TYPICAL_NOISE_WEIGHT * (KCAL_PER_KG * TYPICAL_SCALE_NOISE_KG) ** 2) /
     (sumBy(points, 'weight') + TYPICAL_NOISE_WEIGHT);
-  const sumCovariances = (point) =>
-    sumBy(
-      points,
-      ({ x, coefficient }) => coefficient * DAILY_NOISE_CORRELATION ** Math.abs(x - point.x),
-    );
-  return noiseVariance * sumBy(points, (point) => point.coefficient * sumCovariances(point));
+  return noiseVariance * sumCorrelatedCoefficients(points);
 }
 
 /** Returns the slope's variance from imputed days, each of which shifts every later point. */

@@ -1,5 +1,6 @@
 // A reading is `{ date, value }`, with at most one reading per date.
 import groupBy from 'lodash/groupBy';
+import keyBy from 'lodash/keyBy';
 import meanBy from 'lodash/meanBy';
 import round from 'lodash/round';
 import { addDays, DAYS_PER_WEEK, getWeekStart, listDates } from './dates';
@@ -14,10 +15,13 @@ export function listWindowReadings(readings, date) {
   return readings.filter((reading) => reading.date >= startDate && reading.date <= date);
 }
 
+function averageWindow(windowReadings) {
+  return windowReadings.length >= MIN_TREND_READING_COUNT ? meanBy(windowReadings, 'value') : null;
+}
+
 /** Returns the mean of the readings in the window that ends on `date`, or null with too few. */
 export function calculateTrend(readings, date) {
-  const windowReadings = listWindowReadings(readings, date);
-  return windowReadings.length >= MIN_TREND_READING_COUNT ? meanBy(windowReadings, 'value') : null;
+  return averageWindow(listWindowReadings(readings, date));
 }
 
 function calculateChange(value, previousValue) {
@@ -33,8 +37,15 @@ export function calculateTrendChange(readings, date) {
 
 /** Returns `{ date, value }` for each day from `startDate` through `endDate` that has a trend. */
 export function listTrendPoints(readings, startDate, endDate) {
-  return listDates(startDate, endDate)
-    .map((date) => ({ date, value: calculateTrend(readings, date) }))
+  const readingByDate = keyBy(readings, 'date');
+  const dates = listDates(addDays(startDate, 1 - TREND_WINDOW_DAYS), endDate);
+  const dailyReadings = dates.map((date) => readingByDate[date]);
+  return dates
+    .slice(TREND_WINDOW_DAYS - 1)
+    .map((date, index) => {
+      const windowReadings = dailyReadings.slice(index, index + TREND_WINDOW_DAYS).filter(Boolean);
+      return { date, value: averageWindow(windowReadings) };
+    })
     .filter(({ value }) => value !== null);
 }
 

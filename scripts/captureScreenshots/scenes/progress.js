@@ -84,8 +84,8 @@ export const scenes = [
     async run(page) {
       await openProgress(page);
       await press(page, 'Use measured maintenance');
-      await getControl(page, 'Switch back to the formula').scrollIntoViewIfNeeded();
     },
+    isFullHeight: true,
   },
   {
     name: 'progress-loading',
@@ -103,7 +103,7 @@ export const scenes = [
       await openProgress(page);
     },
   },
-  { name: 'measurements', data: '5-years', run: openMeasurements },
+  { name: 'measurements', data: '12-weeks', run: openMeasurements },
   {
     name: 'measurement-sheet',
     data: '12-weeks',
@@ -142,5 +142,5 @@ export const scenes = [
     units: 'imperial',
     run: (page) => submitWeight(page, '661.3', '78.7'),
   },
-  { name: 'measurement-card-no-trend', run: completeOnboarding },
+  { name: 'measurement-card-no-trend', run: completeOnboarding, isFullHeight: true },
 ];

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import { useGetMaintenanceQuery, useRevertToFormulaMaintenanceMutation } from '@/api/maintenance';
 import { Button } from '@/shared/components/Button';
 import { Notice } from '@/shared/components/Notice';
@@ -6,7 +7,6 @@ import { useCurrentDate } from '@/shared/hooks/useCalendar';
 import { usePlatform } from '@/shared/hooks/usePlatform';
 import { useProfile } from '@/shared/hooks/useProfile';
 import { useToast } from '@/shared/hooks/useToast';
-import { colors } from '@/shared/theme';
 import { describeTargetEffect, formatMaintenance } from '../maintenanceText';
 import { MaintenanceCard } from './MaintenanceCard';
 
@@ -38,7 +38,7 @@ export function MaintenanceSection() {
         <MaintenanceCard maintenance={maintenance}>
           {profile.measuredMaintenanceKcal !== null && (
             <>
-              <Notice accent={colors.calories}>
+              <Notice icon={Check}>
                 Your plan uses a measured maintenance of{' '}
                 {formatMaintenance(profile.measuredMaintenanceKcal)} kcal.
               </Notice>

@@ -49,8 +49,10 @@ export function WeightTrendCard({ date: selectedDate }) {
         <ReadError query={query} />
       ) : (
         <Card style={styles.card}>
-          <View accessible style={styles.summary}>
-            <Text variant="section">{label}</Text>
+          <View accessible>
+            <Text variant="section" style={styles.label}>
+              {label}
+            </Text>
             <Text variant="subheading">{headline}</Text>
             <Text variant="caption">{caption}</Text>
           </View>
@@ -64,5 +66,5 @@ export function WeightTrendCard({ date: selectedDate }) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'space-between' },
-  summary: { gap: spacing.xs },
+  label: { marginBottom: spacing.xs },
 });

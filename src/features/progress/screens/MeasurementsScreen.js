@@ -1,8 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import Weight from 'lucide-react-native/icons/weight';
 import { useListMeasurementsInfiniteQuery } from '@/api/measurements';
-import { Button } from '@/shared/components/Button';
-import { EmptyState } from '@/shared/components/EmptyState';
 import { IconButton } from '@/shared/components/IconButton';
 import { listPagedItems, ListScreen } from '@/shared/components/ListScreen';
 import { RowGroupItem } from '@/shared/components/RowGroup';
@@ -10,6 +7,7 @@ import { StackHeader } from '@/shared/components/StackHeader';
 import { useCurrentDate } from '@/shared/hooks/useCalendar';
 import { colors } from '@/shared/theme';
 import { MeasurementRow } from '../components/MeasurementRow';
+import { NoMeasurements } from '../components/NoMeasurements';
 import { useMeasurementSheet } from '../hooks/useMeasurementSheet';
 
 export function MeasurementsScreen() {
@@ -32,16 +30,7 @@ export function MeasurementsScreen() {
             <MeasurementRow measurement={item} onEdit={editMeasurement} />
           </RowGroupItem>
         )}
-        emptyState={
-          <EmptyState
-            icon={Weight}
-            accent={colors.body}
-            title="No measurements"
-            message="Every weight and waist you log is listed here."
-          >
-            <Button label="Log your weight" accent={colors.body} onPress={logWeight} />
-          </EmptyState>
-        }
+        emptyState={<NoMeasurements onLogWeight={logWeight} />}
       />
       {sheet}
     </>

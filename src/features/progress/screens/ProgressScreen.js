@@ -1,19 +1,20 @@
 import Plus from 'lucide-react-native/icons/plus';
-import Weight from 'lucide-react-native/icons/weight';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useGetProgressQuery } from '@/api/progress';
 import { countDaysBetween } from '@/domain/dates';
 import { ImportHistoryLink } from '@/features/history-import';
 import { Button } from '@/shared/components/Button';
-import { EmptyState } from '@/shared/components/EmptyState';
+import { IconButton } from '@/shared/components/IconButton';
 import { ReadError, Skeleton } from '@/shared/components/QueryContent';
 import { Screen } from '@/shared/components/Screen';
 import { SegmentedControl } from '@/shared/components/SegmentedControl';
 import { TabHeader } from '@/shared/components/TabHeader';
 import { useCurrentDate } from '@/shared/hooks/useCalendar';
+import { useLayoutMode } from '@/shared/hooks/useLayoutMode';
 import { useProfile } from '@/shared/hooks/useProfile';
 import { colors } from '@/shared/theme';
 import { MaintenanceSection } from '../components/MaintenanceSection';
+import { NoMeasurements } from '../components/NoMeasurements';
 import { RecentMeasurements } from '../components/RecentMeasurements';
 import { RecompositionCard } from '../components/RecompositionCard';
 import { TrendCard } from '../components/TrendCard';
@@ -32,6 +33,8 @@ function getInitialWeekCount(profile, currentDate) {
 
 function ProgressContent({ query, onLogWeight, onEditMeasurement }) {
   const progress = query.data;
+  // The sections below the charts start off the screen, so they mount after the charts are drawn.
+  const showsLowerSections = useDeferredValue(Boolean(progress));
   if (query.isError) {
     return <ReadError query={query} />;
   }
@@ -49,14 +52,7 @@ function ProgressContent({ query, onLogWeight, onEditMeasurement }) {
   return (
     <>
       {recentMeasurements.length === 0 ? (
-        <EmptyState
-          icon={Weight}
-          accent={colors.body}
-          title="No weigh-ins yet"
-          message="Your weight and waist trends appear here, with whether your plan is working."
-        >
-          <Button label="Log your weight" accent={colors.body} onPress={onLogWeight} />
-        </EmptyState>
+        <NoMeasurements onLogWeight={onLogWeight} />
       ) : (
         <>
           <RecompositionCard progress={progress} />
@@ -65,9 +61,13 @@ function ProgressContent({ query, onLogWeight, onEditMeasurement }) {
         </>
       )}
       {!weight.change && <ImportHistoryLink topic="progress" />}
-      <MaintenanceSection />
-      <WeeklyAveragesCard weight={weight} waist={waist} />
-      <RecentMeasurements measurements={recentMeasurements} onEdit={onEditMeasurement} />
+      {showsLowerSections && (
+        <>
+          <MaintenanceSection />
+          <WeeklyAveragesCard weight={weight} waist={waist} />
+          <RecentMeasurements measurements={recentMeasurements} onEdit={onEditMeasurement} />
+        </>
+      )}
     </>
   );
 }
@@ -78,12 +78,14 @@ export function ProgressScreen() {
   const [weekCount, setWeekCount] = useState(getInitialWeekCount(profile, currentDate));
   const query = useGetProgressQuery({ weekCount, currentDate });
   const { sheet, logWeight, editMeasurement } = useMeasurementSheet(currentDate);
+  const { isNarrow, isLargeText } = useLayoutMode();
+  const HeaderButton = isNarrow || isLargeText ? IconButton : Button;
 
   return (
     <Screen
       header={
         <TabHeader title="Progress">
-          <Button
+          <HeaderButton
             variant="neutral"
             icon={Plus}
             accent={colors.body}
