@@ -2,9 +2,9 @@ import minBy from 'lodash/minBy';
 import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { fromDayNumber, toDayNumber } from '@/domain/dates';
+import { countDaysBetween, fromDayNumber, toDayNumber } from '@/domain/dates';
 import { formatCompactNumber } from '@/domain/numbers';
-import { formatShortDate, formatWeekdayDate } from '../format/dates';
+import { formatDate, formatShortDate, formatWeekdayDate } from '../format/dates';
 import { useCurrentDate } from '../hooks/useCalendar';
 import { colors, spacing } from '../theme';
 import { calculateTicks, createScale, positionPoints } from './chartGeometry';
@@ -12,6 +12,7 @@ import { SeriesDrawing } from './SeriesDrawing';
 import { Text } from './Text';
 
 const AXIS_WIDTH = 38;
+const DAYS_PER_YEAR = 365;
 const PLOT_PADDING = 9;
 const AXIS_MAX_FONT_SCALE = 1.2;
 // The width that a screen and a card take from the chart, so that its first frame is already right.
@@ -69,6 +70,11 @@ export function TimeSeriesChart({
     const point = points.find(({ date }) => date === inspectedDate);
     return point ? [{ ...point, label, color }] : [];
   });
+
+  // Within the past year, a day and a month are unambiguous.
+  const isRecent = countDaysBetween(startDate, currentDate) < DAYS_PER_YEAR;
+  const formatAxisDate = (date) =>
+    isRecent ? formatDate(date, 'd MMM') : formatShortDate(date, currentDate);
 
   function inspectNearestPoint({ nativeEvent }) {
     const allPoints = positionedSeries.flatMap(({ points }) => points);
@@ -153,7 +159,7 @@ export function TimeSeriesChart({
             color={colors.label}
             maxFontSizeMultiplier={AXIS_MAX_FONT_SCALE}
           >
-            {formatShortDate(date, currentDate)}
+            {formatAxisDate(date)}
           </Text>
         ))}
       </View>
