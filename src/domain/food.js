@@ -12,8 +12,8 @@ export const NUTRIENT_NAMES = ['kcal', 'proteinG', 'carbsG', 'fatG'];
 
 const macroSchema = createValueSchema(QUANTITIES.macroG).default(0);
 
-export const mealSchema = z.enum(MEALS, { message: 'Choose a meal.' });
-export const servingsSchema = createValueSchema(QUANTITIES.servings);
+const mealSchema = z.enum(MEALS, { message: 'Choose a meal.' });
+const servingsSchema = createValueSchema(QUANTITIES.servings);
 
 /** A food's description and its nutrients per serving. An entry's snapshot has the same fields. */
 export const foodSchema = z.object({

@@ -41,25 +41,30 @@ function NutrientTotal({ label, unit, color, value, target }) {
 
 /** `day` is a result of useDayQuery, and `totals` one of sumNutrients. */
 export function DayTotalsCard({ day, totals }) {
+  const { isLargeText } = useLayoutMode();
   return (
     <Card>
       <View style={styles.totals}>
-        <NutrientTotal
-          label="Calories"
-          unit="kcal"
-          color={colors.calories}
-          value={totals.kcal}
-          target={day.targetKcal}
-        />
-        <NutrientTotal
-          label="Protein"
-          unit="g"
-          color={colors.protein}
-          value={totals.proteinG}
-          target={day.targetProteinG}
-        />
-        <NutrientTotal label="Carbs" unit="g" color={colors.carbs} value={totals.carbsG} />
-        <NutrientTotal label="Fat" unit="g" color={colors.fat} value={totals.fatG} />
+        <View style={[styles.totals, styles.targetPair, isLargeText && styles.fullWidthPair]}>
+          <NutrientTotal
+            label="Calories"
+            unit="kcal"
+            color={colors.calories}
+            value={totals.kcal}
+            target={day.targetKcal}
+          />
+          <NutrientTotal
+            label="Protein"
+            unit="g"
+            color={colors.protein}
+            value={totals.proteinG}
+            target={day.targetProteinG}
+          />
+        </View>
+        <View style={[styles.totals, isLargeText && styles.fullWidthPair]}>
+          <NutrientTotal label="Carbs" unit="g" color={colors.carbs} value={totals.carbsG} />
+          <NutrientTotal label="Fat" unit="g" color={colors.fat} value={totals.fatG} />
+        </View>
       </View>
       <FlexNotice day={day} />
     </Card>
@@ -68,6 +73,8 @@ export function DayTotalsCard({ day, totals }) {
 
 const styles = StyleSheet.create({
   totals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  targetPair: { flexGrow: 1 },
+  fullWidthPair: { width: '100%' },
   // Minimum widths keep the columns in place from one day to the next.
   total: { minWidth: 46 },
   totalWithTarget: { flexGrow: 1, minWidth: 58 },

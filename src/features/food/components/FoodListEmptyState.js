@@ -10,12 +10,12 @@ const EMPTY_STATES = {
   recent: {
     icon: Utensils,
     title: 'Foods you log appear here',
-    message: 'Enter a food once. After that it takes one tap.',
+    message: 'Enter a food once, and from then on you can add it with a single tap.',
   },
   saved: {
     icon: Bookmark,
     title: 'No saved foods yet',
-    message: 'Tick “Save for reuse” when you create a food, or when you choose one from Recent.',
+    message: 'Tick “Save for reuse” on a new food, or on one that you choose from Recent.',
   },
   search: {
     icon: Search,

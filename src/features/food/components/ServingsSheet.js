@@ -1,3 +1,4 @@
+import { DEFAULT_SERVING_LABEL } from '@/domain/food';
 import { Button } from '@/shared/components/Button';
 import { Sheet } from '@/shared/components/Sheet';
 import { colors } from '@/shared/theme';
@@ -20,6 +21,7 @@ export function ServingsSheet({
   ...sheetProps
 }) {
   const input = useServingsInput(food);
+  const labelPrefix = food.servingLabel === DEFAULT_SERVING_LABEL ? '' : `${food.servingLabel} · `;
 
   async function submitServings() {
     if (input.validate()) {
@@ -30,7 +32,7 @@ export function ServingsSheet({
   return (
     <Sheet
       title={food.name}
-      subtitle={`${food.servingLabel} · ${formatKcal(food.kcal)} a serving`}
+      subtitle={`${labelPrefix}${formatKcal(food.kcal)} a serving`}
       footer={<Button label={submitLabel} accent={colors.calories} onPress={submitServings} />}
       {...sheetProps}
     >
