@@ -13,6 +13,7 @@ import {
   pickHistoryFile,
   previewHistoryImport,
 } from './historyImport';
+import { generateReviews, getReviews } from './reviews';
 
 const createWorkoutCsv = (...lines) =>
   ['Date,Workout Name,Exercise Name,Weight,Weight Unit,Reps', ...lines].join('\n');
@@ -228,4 +229,15 @@ describe('measurements', () => {
       targetProteinG: 171,
     });
   });
+});
+
+test('a stored review agrees with the days imported into its week', async () => {
+  const currentDate = '2027-01-19';
+  context.clock.setLocalTime(`${currentDate}T09:00`);
+  await generateReviews(context, { currentDate });
+
+  await importContent(context, 'Date,Calories\n2027-01-11,2000\n2027-01-12,2100\n2027-01-13,2200');
+
+  const { items } = await getReviews(context, { currentDate, cursor: null });
+  expect(items).toMatchObject([{ weekStart: '2027-01-11', daysLogged: 3, avgKcal: 2100 }]);
 });
