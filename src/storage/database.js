@@ -2,8 +2,15 @@ import { applyMigrations } from './migrations';
 import { runInTransaction } from './transaction';
 
 // secure_delete overwrites deleted rows, so they stay unreadable even when compaction fails.
-const CONNECTION_SETTINGS =
-  'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;';
+// A page cache of up to 64 MB and in-memory statement journals keep a large import from writing
+// the same index pages to disk many times.
+const CONNECTION_SETTINGS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA secure_delete = ON;
+  PRAGMA cache_size = -65536;
+  PRAGMA temp_store = MEMORY;
+`;
 
 /**
  * Wraps the process's only SQLite connection. Every operation goes through one queue, so a read
