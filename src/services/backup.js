@@ -78,7 +78,7 @@ async function readPickedBackup(files, onProgress) {
   const { exportedAt, recordsByName } = parseBackupText(file.text);
   const advanceProgress = createProgressTracker(countRows(recordsByName), onProgress);
   const tables = await validateRecords(recordsByName, advanceProgress);
-  return { fileName: file.name, exportedAt, counts: countBackupRecords(tables), tables };
+  return { exportedAt, counts: countBackupRecords(tables), tables };
 }
 
 /**

@@ -1,5 +1,6 @@
 // Says, in the user's words, which record and field of a backup file are wrong.
 import { UserFacingError } from '../errors';
+import { shortenText } from '../history/shortenText';
 import { formatCompactNumber, formatNumber } from '../numbers';
 
 const MAX_QUOTED_LENGTH = 40;
@@ -61,13 +62,9 @@ const TYPE_LABELS = {
   string: 'text',
 };
 
-function shortenText(text) {
-  return text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
-}
-
 function describeValue(value) {
   if (typeof value === 'string') {
-    return `“${shortenText(value)}”`;
+    return `“${shortenText(value, MAX_QUOTED_LENGTH)}”`;
   }
   if (typeof value === 'object') {
     return Array.isArray(value) ? TYPE_LABELS.array : 'a group of values';
@@ -112,7 +109,10 @@ function describeRecord({ collection, record, index, parents }) {
   const name = record?.name ?? parents?.exerciseId?.name;
   const date = record?.date ?? record?.weekStart ?? parents?.workoutId?.date;
   const details = [name, date].filter((text) => typeof text === 'string' && text.trim() !== '');
-  const suffix = details.length > 0 ? ` (${details.map(shortenText).join(', ')})` : '';
+  const suffix =
+    details.length > 0
+      ? ` (${details.map((text) => shortenText(text, MAX_QUOTED_LENGTH)).join(', ')})`
+      : '';
   return `${collection.noun} ${formatNumber(index + 1)}${suffix}`;
 }
 

@@ -1,15 +1,16 @@
 import { DateTime } from 'luxon';
 import { backupApi } from '@/api/backup';
 import { Button } from '@/shared/components/Button';
+import { Columns } from '@/shared/components/Columns';
 import { Screen } from '@/shared/components/Screen';
 import { ScreenIntro } from '@/shared/components/ScreenIntro';
 import { StackHeader } from '@/shared/components/StackHeader';
 import { TaskProgress } from '@/shared/components/TaskProgress';
 import { formatDate } from '@/shared/format/dates';
 import { useProfile } from '@/shared/hooks/useProfile';
-import { colors } from '@/shared/theme';
+import { colors, spacing } from '@/shared/theme';
 import { useDataReplacement } from '../hooks/useDataReplacement';
-import { ExportFirstCard } from './ExportFirstCard';
+import { ExportFirstButton } from './ExportFirstButton';
 import { RecordCounts, StoredRecordCounts } from './RecordCounts';
 
 /** Shows what the validated `backup` holds, and imports it once the user confirms. */
@@ -18,34 +19,34 @@ export function ImportConfirmation({ backup, onCancel }) {
   const [importBackup, progress] = useDataReplacement(backupApi.endpoints.importBackup, () => ({
     message: 'Backup imported.',
   }));
-  const isImporting = progress !== null;
-  const exportDate = formatDate(DateTime.fromISO(backup.exportedAt).toISODate(), 'd MMMM yyyy');
+  const exportDate = formatDate(DateTime.fromISO(backup.exportedAt).toISODate(), 'd MMM yyyy');
 
-  const footer = isImporting ? (
-    <TaskProgress label="Importing your backup" progress={progress} />
-  ) : (
-    <>
-      <Button
-        label={hasStoredData ? 'Replace my data' : 'Import this backup'}
-        accent={hasStoredData ? colors.error : colors.text}
-        onPress={() => importBackup({ backup })}
-      />
-      <Button variant="plain" label="Cancel" onPress={onCancel} />
-    </>
-  );
+  const footer =
+    progress !== null ? (
+      <TaskProgress label="Importing your backup" progress={progress} />
+    ) : (
+      <>
+        <Button
+          label={hasStoredData ? 'Replace my data' : 'Import this backup'}
+          accent={hasStoredData ? colors.error : colors.text}
+          onPress={() => importBackup({ backup })}
+        />
+        <Columns gap={spacing.sm}>
+          <Button variant="plain" label="Cancel" onPress={onCancel} />
+          {hasStoredData && <ExportFirstButton />}
+        </Columns>
+      </>
+    );
 
   return (
     <Screen header={<StackHeader title="Import backup" />} footer={footer}>
       <ScreenIntro title={`Backup from ${exportDate}`}>
         {hasStoredData
-          ? 'It replaces everything on this phone, including your profile and targets.'
+          ? 'It replaces everything on this phone, including your profile and targets. Export first to keep a copy.'
           : 'It brings back your profile and targets, and everything below.'}
       </ScreenIntro>
       {hasStoredData ? (
-        <>
-          <StoredRecordCounts title="Records" backupCounts={backup.counts} />
-          <ExportFirstCard disabled={isImporting} />
-        </>
+        <StoredRecordCounts title="Records" backupCounts={backup.counts} />
       ) : (
         <RecordCounts title="In this backup" backupCounts={backup.counts} />
       )}

@@ -101,7 +101,6 @@ const styles = StyleSheet.create({
   row: {
     alignItems: 'center',
     flexDirection: 'row',
-    gap: spacing.xs,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
   },
@@ -109,5 +108,5 @@ const styles = StyleSheet.create({
   label: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
   flexible: { flex: 1 },
   dot: { borderRadius: radii.full, height: spacing.sm, width: spacing.sm },
-  cell: { minWidth: 56, textAlign: 'right' },
+  cell: { minWidth: 64, textAlign: 'right' },
 });

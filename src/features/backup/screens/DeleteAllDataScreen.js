@@ -1,12 +1,14 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { backupApi } from '@/api/backup';
 import { Button } from '@/shared/components/Button';
+import { MessageCard } from '@/shared/components/MessageCard';
 import { Screen } from '@/shared/components/Screen';
 import { ScreenIntro } from '@/shared/components/ScreenIntro';
 import { StackHeader } from '@/shared/components/StackHeader';
 import { usePlatform } from '@/shared/hooks/usePlatform';
 import { colors } from '@/shared/theme';
-import { ExportFirstCard } from '../components/ExportFirstCard';
+import { ExportFirstButton } from '../components/ExportFirstButton';
 import { StoredRecordCounts } from '../components/RecordCounts';
 import { useDataReplacement } from '../hooks/useDataReplacement';
 
@@ -51,10 +53,17 @@ export function DeleteAllDataScreen() {
 
   return (
     <Screen header={<StackHeader title="Delete all data" />} footer={footer}>
-      <ScreenIntro title="Erase this phone’s data">
-        Leeway starts again as new. Backups that you saved elsewhere are not touched.
+      <ScreenIntro title="Start again from zero">
+        This erases your profile and history from this phone. Backups that you saved elsewhere stay
+        as they are.
       </ScreenIntro>
-      <ExportFirstCard disabled={isDeleting} />
+      <MessageCard
+        icon={ShieldCheck}
+        title="Keep a copy?"
+        message="Only a backup can bring back what’s on this phone now."
+      >
+        <ExportFirstButton disabled={isDeleting} />
+      </MessageCard>
       <StoredRecordCounts title="Will be deleted" />
     </Screen>
   );

@@ -1,18 +1,28 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { backupApi } from '@/api/backup';
 import { Button } from '@/shared/components/Button';
-import { EmptyState } from '@/shared/components/EmptyState';
+import { ListRow } from '@/shared/components/ListRow';
+import { MessageCard } from '@/shared/components/MessageCard';
 import { Notice } from '@/shared/components/Notice';
+import { RowGroup } from '@/shared/components/RowGroup';
 import { Screen } from '@/shared/components/Screen';
+import { ScreenIntro } from '@/shared/components/ScreenIntro';
 import { StackHeader } from '@/shared/components/StackHeader';
 import { TaskProgress } from '@/shared/components/TaskProgress';
 import { useLongTask } from '@/shared/hooks/useLongTask';
 import { colors } from '@/shared/theme';
 import { ImportConfirmation } from '../components/ImportConfirmation';
+
+const STEPS = [
+  { icon: FolderOpen, title: 'Find the file', subtitle: 'Its name starts with leeway-backup' },
+  { icon: FileCheck, title: 'See what it holds', subtitle: 'Every record is checked first' },
+  { icon: ShieldCheck, title: 'Confirm', subtitle: 'Nothing changes until you do' },
+];
 
 /** Also mounted during onboarding, where there is no profile and no export route. */
 export function ImportBackupScreen() {
@@ -48,25 +58,26 @@ export function ImportBackupScreen() {
 
   return (
     <Screen header={<StackHeader title="Import backup" />} footer={footer}>
+      <ScreenIntro title="Restore your history">
+        Bring back a backup that you exported from Leeway, on this phone or another.
+      </ScreenIntro>
       {refusalMessage ? (
-        <EmptyState
-          icon={CircleAlert}
-          accent={colors.error}
-          title="Can’t import this file"
-          message={refusalMessage}
-        />
+        <>
+          <MessageCard
+            icon={CircleAlert}
+            accent={colors.error}
+            title="Can’t import this file"
+            message={refusalMessage}
+          />
+          <Notice>Nothing on this phone was changed.</Notice>
+        </>
       ) : (
-        <EmptyState
-          icon={FileCheck}
-          title="Restore your history"
-          message="Choose a file that you exported from Leeway. Its name starts with “leeway-backup”."
-        />
+        <RowGroup>
+          {STEPS.map((step) => (
+            <ListRow key={step.title} {...step} />
+          ))}
+        </RowGroup>
       )}
-      <Notice>
-        {refusalMessage
-          ? 'Nothing on this phone was changed.'
-          : 'You’ll see what the file holds before anything changes.'}
-      </Notice>
     </Screen>
   );
 }
