@@ -29,7 +29,7 @@ async function importPickedCsv(context, answers) {
   return summary;
 }
 
-function readTotals(connection) {
+export function readTotals(connection) {
   return connection.getFirstAsync(
     `SELECT
        (SELECT count(*) FROM workouts) AS workoutCount,

@@ -17,6 +17,11 @@ export function openTab(page, name) {
   return page.getByRole('tab', { name, exact: true }).click();
 }
 
+export async function openFromMore(page, rowName) {
+  await openTab(page, 'More');
+  await press(page, rowName);
+}
+
 export function enterText(page, label, text) {
   return page.getByRole('textbox', { name: label, exact: true }).last().fill(text);
 }

@@ -1,0 +1,18 @@
+import { answerDialog, openTab, press } from './app';
+
+export async function openFromMore(name) {
+  await openTab('More');
+  await press(name);
+}
+
+/** On the import screen, picks `file`: the argument of the fake's setPickedFile. */
+export function chooseFile({ files }, file) {
+  files.setPickedFile(file);
+  return press(/^Choose (another )?file$/);
+}
+
+/** On the "Delete all data" screen, confirms the deletion. */
+export async function confirmDeletion() {
+  await press('Delete everything');
+  await answerDialog('Delete');
+}
