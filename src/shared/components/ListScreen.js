@@ -1,4 +1,5 @@
 import { FlatList, StyleSheet } from 'react-native';
+import { useNextPageLoader } from '../hooks/useNextPageLoader';
 import { spacing } from '../theme';
 import { ReadError, Skeleton } from './QueryContent';
 import { ScreenFrame } from './ScreenFrame';
@@ -28,12 +29,7 @@ export function ListScreen({
   emptyState,
   ...listProps
 }) {
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.isError) {
-      query.fetchNextPage();
-    }
-  }
-
+  const loadNextPage = useNextPageLoader(query);
   const placeholder = items ? emptyState : <Skeleton height={SKELETON_HEIGHT} />;
 
   return (
