@@ -56,7 +56,13 @@ export function WeightTrendCard({ date: selectedDate }) {
             <Text variant="subheading">{headline}</Text>
             <Text variant="caption">{caption}</Text>
           </View>
-          <Button variant="tinted" accent={colors.body} label="Log weight" onPress={logWeight} />
+          <Button
+            variant="tinted"
+            accent={colors.body}
+            label="Log weight"
+            onPress={logWeight}
+            style={styles.button}
+          />
         </Card>
       )}
       {sheet}
@@ -67,4 +73,6 @@ export function WeightTrendCard({ date: selectedDate }) {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'space-between' },
   label: { marginBottom: spacing.xs },
+  // The default padding would wrap the label on a small phone.
+  button: { paddingHorizontal: spacing.xs },
 });
