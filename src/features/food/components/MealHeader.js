@@ -39,7 +39,8 @@ function MealTotals({ meal, totals }) {
 }
 
 export function MealHeader({ meal, entries, onPressAdd, onPressCopy }) {
-  const { isLargeText } = useLayoutMode();
+  const { isNarrow, isLargeText } = useLayoutMode();
+  const hasTotalsLine = isNarrow || isLargeText;
   const hasEntries = entries.length > 0;
   const totals = hasEntries && <MealTotals meal={meal} totals={sumNutrients(entries)} />;
   return (
@@ -48,7 +49,7 @@ export function MealHeader({ meal, entries, onPressAdd, onPressCopy }) {
         <Text variant="subheading" role="heading">
           {MEAL_LABELS[meal]}
         </Text>
-        {!isLargeText && totals}
+        {!hasTotalsLine && totals}
       </View>
       {hasEntries && (
         <IconButton
@@ -68,7 +69,7 @@ export function MealHeader({ meal, entries, onPressAdd, onPressCopy }) {
         onPress={onPressAdd}
         style={styles.addButton}
       />
-      {isLargeText && <View style={styles.totalsLine}>{totals}</View>}
+      {hasTotalsLine && <View style={styles.totalsLine}>{totals}</View>}
     </View>
   );
 }
