@@ -22,5 +22,5 @@ test('touching the end of the chart shows the trend of today', async ({ page, pr
   await chart.tap({ position: { x: width - 2, y: height / 2 } });
 
   await expect(page.getByText('Thu 14 Jan', { exact: true })).toBeVisible();
-  await expect(page.getByText(/^7-day trend \d+\.\d kg$/)).toBeVisible();
+  await expect(page.getByText(/^Trend \d+\.\d kg$/)).toBeVisible();
 });

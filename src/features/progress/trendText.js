@@ -1,4 +1,5 @@
 import { TREND_WINDOW_DAYS } from '@/domain/trend';
+import { getUnitSymbol } from '@/domain/units';
 import { formatShortDate } from '@/shared/format/dates';
 import { formatMeasureChange } from '@/shared/format/measures';
 
@@ -15,7 +16,9 @@ export function describeTrend({ trend, latestReading }, { date, currentDate, dim
   if (trend.date !== date) {
     return `As of ${formatShortDate(trend.date, currentDate)}`;
   }
+  // "0.3 in in 7 days" would read as a typing error.
+  const preposition = getUnitSymbol(dimension, units) === 'in' ? 'over' : 'in';
   return trend.change === null
     ? `${TREND_WINDOW_DAYS}-day average`
-    : `${formatMeasureChange(trend.change, dimension, units)} in ${TREND_WINDOW_DAYS} days`;
+    : `${formatMeasureChange(trend.change, dimension, units)} ${preposition} ${TREND_WINDOW_DAYS} days`;
 }

@@ -35,7 +35,7 @@ function createChartSeries({ readings, trendPoints, weeklyAverages, summary }, c
       points: hasWeeklyLine ? weeklyPoints : [],
       maxGapDays: 2 * DAYS_PER_WEEK,
     },
-    { label: `${TREND_WINDOW_DAYS}-day trend`, kind: 'line', points: trendPoints, maxGapDays: 1 },
+    { label: 'Trend', kind: 'line', points: trendPoints, maxGapDays: 1 },
   ].map((series) => ({
     ...series,
     color: colors.body,

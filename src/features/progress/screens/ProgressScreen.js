@@ -33,7 +33,7 @@ function getInitialWeekCount(profile, currentDate) {
 
 function ProgressContent({ query, onLogWeight, onEditMeasurement }) {
   const progress = query.data;
-  // The sections below the charts start off the screen, so they mount after the charts are drawn.
+  // What follows the weight chart is mostly off the screen, so it mounts after that chart is drawn.
   const showsLowerSections = useDeferredValue(Boolean(progress));
   if (query.isError) {
     return <ReadError query={query} />;
@@ -57,7 +57,11 @@ function ProgressContent({ query, onLogWeight, onEditMeasurement }) {
         <>
           <RecompositionCard progress={progress} />
           <TrendCard name="Weight" dimension="weight" series={weight} range={range} />
-          <TrendCard name="Waist" dimension="length" series={waist} range={range} />
+          {showsLowerSections ? (
+            <TrendCard name="Waist" dimension="length" series={waist} range={range} />
+          ) : (
+            <Skeleton height={SKELETON_HEIGHTS.chart} />
+          )}
         </>
       )}
       {!weight.change && <ImportHistoryLink topic="progress" />}
