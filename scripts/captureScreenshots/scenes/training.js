@@ -18,6 +18,7 @@ async function openEmptyTraining(page) {
 async function repeatWorkout(page) {
   await press(page, 'Start workout');
   await press(page, /^Repeat Lower A/);
+  await page.getByLabel('Squat set 1 done').waitFor();
 }
 
 async function logPersonalBest(page) {
@@ -76,7 +77,17 @@ const openTraining = (page) => openTab(page, 'Training');
 
 const LIST_SCENES = [
   { name: 'training-empty', run: openEmptyTraining },
-  { name: 'training-list', data: '12-weeks', run: openTraining },
+  {
+    name: 'training-list',
+    data: '12-weeks',
+    async run(page) {
+      await openTraining(page);
+      await page
+        .getByText(/^\d+ bests?$/)
+        .first()
+        .waitFor();
+    },
+  },
   {
     name: 'training-list-draft',
     data: '1-week',
@@ -149,7 +160,6 @@ const WORKOUT_SCENES = [
     data: '12-weeks',
     async run(page) {
       await repeatWorkout(page);
-      await page.getByLabel('Squat set 1 done').waitFor();
       await failStatements(page, /INSERT/);
       await press(page, 'Squat set 1 done');
     },

@@ -8,7 +8,7 @@ import { SegmentedControl } from '@/shared/components/SegmentedControl';
 import { useLayoutMode } from '@/shared/hooks/useLayoutMode';
 import { useUnits } from '@/shared/hooks/useProfile';
 import { colors, spacing } from '@/shared/theme';
-import { formatSet, formatWeightFigure } from '../../format';
+import { formatSet, formatSetWeight, formatWeightFigure } from '../../format';
 import { BodyweightChart, OneRepMaxChart } from './ExerciseCharts';
 
 // A range ends at the exercise's last workout, so an exercise that is no longer done still has a chart.
@@ -17,6 +17,7 @@ const RANGES = [
   { value: 'year', label: '1 year', dayCount: 365 },
   { value: 'all', label: 'All time', dayCount: null },
 ];
+const MAX_TILE_TEXT_LENGTH = 7;
 
 /** Returns the `points` that have a value of `metricName` and lie in `range`. */
 function selectPoints(points, metricName, { dayCount }) {
@@ -34,6 +35,19 @@ function formatChange(points, metricName) {
   }
   const ratio = points.at(-1)[metricName] / points[0][metricName];
   return `${formatSignedNumber((ratio - 1) * 100)}%`;
+}
+
+/** A set that is too long for one line has its reps in the label. */
+function TopSetTile({ topSet, units }) {
+  const setText = formatSet(topSet, units);
+  return setText.length <= MAX_TILE_TEXT_LENGTH ? (
+    <FigureTile value={setText} label="Top set" />
+  ) : (
+    <FigureTile
+      value={formatSetWeight(topSet.weightKg, units)}
+      label={`Top set ×\u00a0${topSet.reps}`}
+    />
+  );
 }
 
 /** The all-time bests and the charts of a getExerciseProgress result that has points. */
@@ -60,7 +74,7 @@ export function ExerciseProgress({ progress: { points, bests, topSet } }) {
           label={topSet ? oneRepMaxLabel : 'Best reps'}
           accent={colors.training}
         />
-        {topSet && <FigureTile value={formatSet(topSet, units)} label="Top set" />}
+        {topSet && <TopSetTile topSet={topSet} units={units} />}
         <FigureTile value={change} label={range.label} />
       </Columns>
       {weightedPoints.length > 0 && <OneRepMaxChart points={weightedPoints} />}
