@@ -61,3 +61,8 @@ export function definePagedRead(builder, service, providesTags) {
     providesTags,
   });
 }
+
+/** A query hook's `selectFromResult` that leaves out the fetch status, so a refetch renders once. */
+export function selectQueryContent({ data, currentData, isError, error }) {
+  return { data, currentData, isError, error };
+}

@@ -12,15 +12,7 @@ import { baseApi, defineRead, defineWrite, TAGS } from './baseApi';
 
 const ENTRY_AND_FOOD_TAGS = [TAGS.foodEntries, TAGS.foods];
 
-export const {
-  useGetFoodLogQuery,
-  useLogFoodMutation,
-  useLogNewFoodMutation,
-  useLogQuickAddMutation,
-  useCopyEntriesMutation,
-  useEditEntryMutation,
-  useDeleteEntriesMutation,
-} = baseApi.injectEndpoints({
+export const foodEntriesApi = baseApi.injectEndpoints({
   endpoints: (builder) => ({
     getFoodLog: defineRead(builder, getFoodLog, ENTRY_AND_FOOD_TAGS),
     logFood: defineWrite(builder, logFood, ENTRY_AND_FOOD_TAGS),
@@ -32,3 +24,10 @@ export const {
     restoreEntries: defineWrite(builder, restoreEntries, ENTRY_AND_FOOD_TAGS),
   }),
 });
+
+export const {
+  useGetFoodLogQuery,
+  useLogQuickAddMutation,
+  useCopyEntriesMutation,
+  useEditEntryMutation,
+} = foodEntriesApi;

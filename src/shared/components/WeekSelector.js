@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useDispatch } from 'react-redux';
+import { selectQueryContent } from '@/api/baseApi';
 import { useGetWeekDaysQuery } from '@/api/days';
 import { addDays, DAYS_PER_WEEK, getWeekEnd, getWeekStart, listDates } from '@/domain/dates';
 import { formatDate, formatSpokenDate } from '../format/dates';
@@ -72,7 +73,10 @@ export function WeekSelector() {
   const currentDate = useCurrentDate();
   const selectedDate = useSelectedDate();
   const weekStart = getWeekStart(selectedDate);
-  const { currentData: days } = useGetWeekDaysQuery({ weekStart });
+  const { currentData: days } = useGetWeekDaysQuery(
+    { weekStart },
+    { selectFromResult: selectQueryContent },
+  );
 
   function selectDate(date) {
     haptics.notifySelected();

@@ -1,3 +1,4 @@
+import { selectQueryContent } from '@/api/baseApi';
 import { useGetWeekDaysQuery } from '@/api/days';
 import { getWeekStart } from '@/domain/dates';
 
@@ -6,6 +7,9 @@ import { getWeekStart } from '@/domain/dates';
  * `{ date, goal, baseKcal, targetKcal, targetProteinG, flexAdjustments, intake }`.
  */
 export function useDayQuery(date) {
-  const query = useGetWeekDaysQuery({ weekStart: getWeekStart(date) });
+  const query = useGetWeekDaysQuery(
+    { weekStart: getWeekStart(date) },
+    { selectFromResult: selectQueryContent },
+  );
   return { ...query, data: query.currentData?.find((day) => day.date === date) };
 }

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLogFoodMutation, useLogNewFoodMutation } from '@/api/foodEntries';
+import { foodEntriesApi } from '@/api/foodEntries';
 import { useSetFoodSavedMutation } from '@/api/foods';
 import { Button } from '@/shared/components/Button';
 import { SwitchRow } from '@/shared/components/SwitchRow';
+import { useUntrackedWrite } from '@/shared/hooks/useUntrackedWrite';
 import { ROUTES } from '@/shared/routes';
 import { colors, spacing } from '@/shared/theme';
 import { formatMeal } from '../format';
@@ -56,8 +57,8 @@ function StoredFoodActions({ food, dismissSheet }) {
  */
 export function AddFoodSheet({ food, date, meal, onAdded, onClose }) {
   const sheetRef = useRef(null);
-  const [logFood] = useLogFoodMutation();
-  const [logNewFood] = useLogNewFoodMutation();
+  const logFood = useUntrackedWrite(foodEntriesApi.endpoints.logFood);
+  const logNewFood = useUntrackedWrite(foodEntriesApi.endpoints.logNewFood);
   const confirmLogged = useConfirmLogged();
   const dismissSheet = () => sheetRef.current?.dismiss();
 

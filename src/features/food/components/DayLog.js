@@ -1,51 +1,34 @@
-import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { MEALS } from '@/domain/meals';
 import { Button } from '@/shared/components/Button';
-import { RowGroup } from '@/shared/components/RowGroup';
 import { Text } from '@/shared/components/Text';
-import { ROUTES } from '@/shared/routes';
 import { colors } from '@/shared/theme';
 import { useDeleteEntry } from '../hooks/useDeleteEntry';
 import { CopySheet } from './CopySheet';
 import { EditEntrySheet } from './EditEntrySheet';
-import { EntryRow } from './EntryRow';
-import { MealHeader } from './MealHeader';
-import { SameAsYesterdayRow } from './SameAsYesterdayRow';
+import { MealCard } from './MealCard';
 
 /** The four meals of `date` with their actions. `entries` and `previousMeals` are from getFoodLog. */
-export function DayLog({ date, entries, previousMeals }) {
-  const navigation = useNavigation();
+export const DayLog = memo(function DayLog({ date, entries, previousMeals }) {
   const deleteEntry = useDeleteEntry();
   const [editedEntry, setEditedEntry] = useState(null);
   const [copySource, setCopySource] = useState(null);
 
   return (
     <>
-      {MEALS.map((meal) => {
-        const mealEntries = entries.filter((entry) => entry.meal === meal);
-        const previousMeal = previousMeals.find((summary) => summary.meal === meal);
-        return (
-          <RowGroup key={meal}>
-            <MealHeader
-              meal={meal}
-              entries={mealEntries}
-              onPressAdd={() => navigation.navigate(ROUTES.foodPicker, { meal })}
-              onPressCopy={() => setCopySource({ date, meal, entries: mealEntries })}
-            />
-            {mealEntries.map((entry) => (
-              <EntryRow
-                key={entry.id}
-                entry={entry}
-                onPress={setEditedEntry}
-                onDelete={deleteEntry}
-              />
-            ))}
-            {previousMeal && <SameAsYesterdayRow date={date} previousMeal={previousMeal} />}
-          </RowGroup>
-        );
-      })}
+      {MEALS.map((meal) => (
+        <MealCard
+          key={meal}
+          date={date}
+          meal={meal}
+          entries={entries.filter((entry) => entry.meal === meal)}
+          previousMeal={previousMeals.find((summary) => summary.meal === meal)}
+          onPressEntry={setEditedEntry}
+          onDeleteEntry={deleteEntry}
+          onPressCopy={setCopySource}
+        />
+      ))}
       {entries.length > 0 ? (
         <Button
           variant="plain"
@@ -69,4 +52,4 @@ export function DayLog({ date, entries, previousMeals }) {
       {copySource && <CopySheet source={copySource} onClose={() => setCopySource(null)} />}
     </>
   );
-}
+});

@@ -2,20 +2,22 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Plus from 'lucide-react-native/icons/plus';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { useLogFoodMutation } from '@/api/foodEntries';
+import { selectQueryContent } from '@/api/baseApi';
+import { foodEntriesApi } from '@/api/foodEntries';
 import { useGetUsualFoodsQuery } from '@/api/foods';
 import { formatPortion } from '@/domain/servings';
 import { Button } from '@/shared/components/Button';
 import { Text } from '@/shared/components/Text';
 import { useCurrentDate } from '@/shared/hooks/useCalendar';
 import { useLayoutMode } from '@/shared/hooks/useLayoutMode';
+import { useUntrackedWrite } from '@/shared/hooks/useUntrackedWrite';
 import { selectCurrentHour } from '@/shared/state/calendarSlice';
 import { colors, radii, sizes, spacing, surfaces } from '@/shared/theme';
 import { formatMeal, truncateName } from '../format';
 import { useConfirmLogged } from '../hooks/useConfirmLogged';
 
 function UsualFoodButtons({ foods, date }) {
-  const [logFood] = useLogFoodMutation();
+  const logFood = useUntrackedWrite(foodEntriesApi.endpoints.logFood);
   const confirmLogged = useConfirmLogged();
 
   async function logUsualFood({ id, meal, servings }) {
@@ -76,7 +78,10 @@ export function UsualFoodsRow({ date }) {
   const { isLargeText } = useLayoutMode();
   const currentDate = useCurrentDate();
   const currentHour = useSelector(selectCurrentHour);
-  const query = useGetUsualFoodsQuery({ date, currentDate, currentHour });
+  const query = useGetUsualFoodsQuery(
+    { date, currentDate, currentHour },
+    { selectFromResult: selectQueryContent },
+  );
 
   return (
     <View style={{ minHeight: isLargeText ? sizes.control : sizes.touchTarget }}>

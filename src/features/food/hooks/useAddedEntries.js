@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
-import { useDeleteEntriesMutation, useLogFoodMutation } from '@/api/foodEntries';
+import { foodEntriesApi } from '@/api/foodEntries';
 import { usePlatform } from '@/shared/hooks/usePlatform';
+import { useUntrackedWrite } from '@/shared/hooks/useUntrackedWrite';
 
 /**
  * The entries that the picker's plus buttons have added to `meal` on `date`.
@@ -8,8 +9,8 @@ import { usePlatform } from '@/shared/hooks/usePlatform';
  */
 export function useAddedEntries({ date, meal }) {
   const { haptics } = usePlatform();
-  const [logFood] = useLogFoodMutation();
-  const [deleteEntries] = useDeleteEntriesMutation();
+  const logFood = useUntrackedWrite(foodEntriesApi.endpoints.logFood);
+  const deleteEntries = useUntrackedWrite(foodEntriesApi.endpoints.deleteEntries);
   const [entries, setEntries] = useState([]);
 
   const toggleFood = useCallback(

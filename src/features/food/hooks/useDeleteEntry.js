@@ -1,12 +1,13 @@
 import { useCallback } from 'react';
-import { useDeleteEntriesMutation } from '@/api/foodEntries';
+import { foodEntriesApi } from '@/api/foodEntries';
 import { usePlatform } from '@/shared/hooks/usePlatform';
 import { useToast } from '@/shared/hooks/useToast';
+import { useUntrackedWrite } from '@/shared/hooks/useUntrackedWrite';
 import { truncateName } from '../format';
 
 /** Returns a stable `deleteEntry(entry)`, which offers Undo and resolves with whether it succeeded. */
 export function useDeleteEntry() {
-  const [deleteEntries] = useDeleteEntriesMutation();
+  const deleteEntries = useUntrackedWrite(foodEntriesApi.endpoints.deleteEntries);
   const { haptics } = usePlatform();
   const showToast = useToast();
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { selectQueryContent } from '@/api/baseApi';
 import {
   useGetRecentFoodsQuery,
   useGetSavedFoodsInfiniteQuery,
@@ -24,9 +25,15 @@ function useInitialOrder(foods, listKey) {
 
 /** Returns the `query` and `foods` of `source`: 'recent', 'saved' or 'search'. */
 export function usePickerFoods(source, searchText) {
-  const recentQuery = useGetRecentFoodsQuery(undefined, { skip: source !== 'recent' });
+  const recentQuery = useGetRecentFoodsQuery(undefined, {
+    skip: source !== 'recent',
+    selectFromResult: selectQueryContent,
+  });
   const savedQuery = useGetSavedFoodsInfiniteQuery(undefined, { skip: source !== 'saved' });
-  const searchQuery = useSearchFoodsQuery({ searchText }, { skip: source !== 'search' });
+  const searchQuery = useSearchFoodsQuery(
+    { searchText },
+    { skip: source !== 'search', selectFromResult: selectQueryContent },
+  );
   const recentFoods = useInitialOrder(recentQuery.currentData, 'recent');
   const matchingFoods = useInitialOrder(searchQuery.currentData, searchText);
 

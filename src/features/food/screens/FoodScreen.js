@@ -1,3 +1,4 @@
+import { selectQueryContent } from '@/api/baseApi';
 import { useGetFoodLogQuery } from '@/api/foodEntries';
 import { sumNutrients } from '@/domain/food';
 import { MEALS } from '@/domain/meals';
@@ -15,7 +16,7 @@ const MEAL_HEIGHT = 115;
 
 function DayContent({ date }) {
   const dayQuery = useDayQuery(date);
-  const logQuery = useGetFoodLogQuery({ date });
+  const logQuery = useGetFoodLogQuery({ date }, { selectFromResult: selectQueryContent });
   // `currentData`, because `data` would still hold the previous date's entries.
   const log = logQuery.currentData;
 
