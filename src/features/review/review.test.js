@@ -11,6 +11,8 @@ import {
   resumeApp,
   waitForIdle,
 } from '@test/support/app';
+import { chooseFile, openFromMore } from '@test/support/backupActions';
+import { readFixtureText } from '@test/support/backups';
 import { fillNewFood, openPicker } from '@test/support/foodActions';
 import { insertLogRows, insertMeals, insertWorkouts } from '@test/support/logRows';
 import {
@@ -38,11 +40,6 @@ async function passTimeInForeground(context, localTime) {
   context.clock.setLocalTime(localTime);
   await advanceTime(60_000);
   await waitForIdle();
-}
-
-async function openReviews() {
-  await openTab('More');
-  await press('Weekly reviews');
 }
 
 async function logSundayDinner() {
@@ -93,6 +90,18 @@ describe('generation', () => {
     expect(getControl(BANNER)).toBeOnTheScreen();
   });
 
+  test('a backup import generates the review that its data is missing', async () => {
+    const context = await createContext('2027-01-14T09:00');
+    await launchApp(context);
+    await openFromMore('Import backup');
+    await chooseFile(context, { name: 'backup.json', content: readFixtureText() });
+
+    await press('Replace my data');
+
+    const weekStarts = (await readStoredReviews(context)).map((review) => review.weekStart);
+    expect(weekStarts.sort()).toEqual(['2026-12-28', '2027-01-04']);
+  });
+
   test('logging Sunday’s dinner on the Monday of onboarding creates the review', async () => {
     await launchApp(await createOnboardedContext({ localTime: MONDAY_MORNING }));
     expect(screen.queryByLabelText(BANNER)).toBeNull();
@@ -140,7 +149,7 @@ describe('a review', () => {
     await press('Back');
 
     await logSundayDinner();
-    await openReviews();
+    await openFromMore('Weekly reviews');
     await press('4 – 10 Jan, 1,700 kcal · 0 workouts');
 
     expect(screen.getByText('1,700')).toBeOnTheScreen();
@@ -185,7 +194,7 @@ describe('a review', () => {
 describe('the list', () => {
   test('says when the first review arrives, and leads to Food', async () => {
     await launchApp();
-    await openReviews();
+    await openFromMore('Weekly reviews');
     expect(screen.getByText(/^Your first arrives on Monday 18 Jan/)).toBeOnTheScreen();
 
     await press('Log food');
@@ -196,7 +205,7 @@ describe('the list', () => {
   test('collapses a run of empty weeks into one row', async () => {
     await launchApp(await createContext('2027-02-10T09:00'));
 
-    await openReviews();
+    await openFromMore('Weekly reviews');
 
     expect(getControl(/^1 – 7 Feb/)).toBeOnTheScreen();
     expect(screen.getByText('3 weeks without entries')).toBeOnTheScreen();
