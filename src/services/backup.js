@@ -70,12 +70,13 @@ export async function exportBackup(context, { destination, onProgress }) {
   return sendFiles(files, destination, [file]);
 }
 
-async function readPickedBackup(files, onProgress) {
+/** A function of its own, so that the file's text is released before validation starts. */
+async function parsePickedFile(files) {
   const file = await pickTextFile(files, MAX_BACKUP_SIZE_BYTES);
-  if (!file) {
-    return null;
-  }
-  const { exportedAt, recordsByName } = parseBackupText(file.text);
+  return file && parseBackupText(file.text);
+}
+
+async function validateBackup({ exportedAt, recordsByName }, onProgress) {
   const advanceProgress = createProgressTracker(countRows(recordsByName), onProgress);
   const tables = await validateRecords(recordsByName, advanceProgress);
   return { exportedAt, counts: countBackupRecords(tables), tables };
@@ -86,7 +87,10 @@ async function readPickedBackup(files, onProgress) {
  * `{ refusalMessage }` for a file that cannot be imported, or `{ backup: null }` on Cancel.
  */
 export function pickBackup({ files }, { onProgress } = {}) {
-  return captureRefusal(async () => ({ backup: await readPickedBackup(files, onProgress) }));
+  return captureRefusal(async () => {
+    const parsedFile = await parsePickedFile(files);
+    return { backup: parsedFile && (await validateBackup(parsedFile, onProgress)) };
+  });
 }
 
 /** Replaces all data with the `backup` of pickBackup. */

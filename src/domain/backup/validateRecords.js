@@ -1,6 +1,4 @@
-import chunk from 'lodash/chunk';
 import clamp from 'lodash/clamp';
-import memoize from 'lodash/memoize';
 import { formatNumber } from '../numbers';
 import { QUANTITIES } from '../quantities';
 import { PROTEIN_G_PER_KG } from '../targets';
@@ -10,12 +8,25 @@ import { RECORD_FIELDS } from './recordFields';
 
 const RECORDS_PER_CHUNK = 500;
 
-/** Returns `[fieldName, parse]` pairs. Neighbouring records repeat most values, so each is cached. */
+/** Neighbouring records repeat most values, so `cache` maps each valid value to its result. */
 function createFieldParsers(collection) {
-  return Object.entries(RECORD_FIELDS[collection.name]).map(([fieldName, schema]) => [
+  return Object.entries(RECORD_FIELDS[collection.name]).map(([fieldName, schema]) => ({
     fieldName,
-    memoize((value) => schema.safeParse(value)),
-  ]);
+    schema,
+    cache: new Map(),
+  }));
+}
+
+function parseField(location, { fieldName, schema, cache }) {
+  const value = location.record[fieldName];
+  if (!cache.has(value)) {
+    const { data, error } = schema.safeParse(value);
+    if (error) {
+      throw createRecordError(location, fieldName, describeIssue(error.issues[0], value));
+    }
+    cache.set(value, data);
+  }
+  return cache.get(value);
 }
 
 function parseRecord(location, fieldParsers) {
@@ -24,13 +35,8 @@ function parseRecord(location, fieldParsers) {
     throw createRecordError(location, null, 'is missing or unreadable');
   }
   const values = {};
-  for (const [fieldName, parse] of fieldParsers) {
-    const result = parse(record[fieldName]);
-    if (!result.success) {
-      const problem = describeIssue(result.error.issues[0], record[fieldName]);
-      throw createRecordError(location, fieldName, problem);
-    }
-    values[fieldName] = result.data;
+  for (const fieldParser of fieldParsers) {
+    values[fieldParser.fieldName] = parseField(location, fieldParser);
   }
   return values;
 }
@@ -99,12 +105,15 @@ function createDefaultTarget(profile, measurements) {
 /**
  * Validates the `recordsByName` of parseBackupText and returns database rows by table name.
  * Throws a UserFacingError for the first fault. `onChunk(recordCount)` is awaited between chunks.
+ * It empties the arrays of `recordsByName`, so that a large file is not in memory twice.
  */
 export async function validateRecords(recordsByName, onChunk) {
   const tables = {};
   for (const collection of COLLECTIONS) {
     const table = createTable(collection, tables);
-    for (const records of chunk(recordsByName[collection.name], RECORDS_PER_CHUNK)) {
+    const remainingRecords = recordsByName[collection.name];
+    while (remainingRecords.length > 0) {
+      const records = remainingRecords.splice(0, RECORDS_PER_CHUNK);
       table.addRecords(records);
       await onChunk(records.length);
     }
