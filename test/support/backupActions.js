@@ -8,7 +8,7 @@ export async function openFromMore(name) {
 /** On the import screen, picks `file`: the argument of the fake's setPickedFile. */
 export function chooseFile({ files }, file) {
   files.setPickedFile(file);
-  return press(/^Choose (another )?file$/);
+  return press('Choose file');
 }
 
 /** On the "Delete all data" screen, confirms the deletion. */

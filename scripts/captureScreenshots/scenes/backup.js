@@ -69,7 +69,7 @@ export const scenes = [
         mimeType: 'application/json',
         buffer: Buffer.from(text),
       });
-      await getControl(page, 'Choose another file').waitFor();
+      await page.getByText('Can’t import this file').waitFor();
     },
   },
   {

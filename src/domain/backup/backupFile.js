@@ -2,7 +2,7 @@
 import { UserFacingError } from '../errors';
 import { COLLECTIONS } from './collections';
 import { createDamageError } from './errorMessages';
-import { timestampSchema } from './recordFields';
+import { TIMESTAMP_REQUIREMENT, timestampSchema } from './recordFields';
 
 const SCHEMA_VERSION = 1;
 const OPTIONAL_COLLECTION_NAMES = ['targetHistory'];
@@ -81,7 +81,7 @@ export function parseBackupText(text) {
   checkSchemaVersion(backup.schemaVersion);
   const { data: exportedAt } = timestampSchema.safeParse(backup.exportedAt);
   if (!exportedAt) {
-    throw createDamageError('the time of its export is missing or isn’t a real date and time');
+    throw createDamageError(`the time of its export must be ${TIMESTAMP_REQUIREMENT}`);
   }
   const recordsByName = Object.fromEntries(
     COLLECTIONS.map((collection) => [collection.name, readRecords(backup, collection)]),

@@ -86,7 +86,7 @@ function describeRequirement(issue) {
       return TYPE_LABELS.number;
     default:
       // dateSchema is the only refinement that does not name its requirement.
-      return issue.params?.requirement ?? 'a real date';
+      return issue.params?.requirement ?? 'a real date, written like 2027-01-31';
   }
 }
 

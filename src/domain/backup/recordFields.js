@@ -11,6 +11,7 @@ import { MIN_TARGET_KCAL } from '../targets';
 import { exerciseNameSchema, WORKOUT_STATUSES, workoutSchema, workoutSetSchema } from '../workout';
 
 export const SET_VALUE_NAMES = Object.keys(workoutSetSchema.shape);
+export const TIMESTAMP_REQUIREMENT = 'a real date and time, written like 2027-01-31T08:00:00Z';
 
 const TIMESTAMP_PATTERN = /^.{10}T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 // SQLite does not return a NUL or an unpaired surrogate as it was written.
@@ -25,7 +26,7 @@ function normalizeTimestamp(text) {
 export const timestampSchema = z.string().transform((text, context) => {
   const timestamp = normalizeTimestamp(text);
   if (timestamp === null) {
-    context.addIssue({ code: 'custom', params: { requirement: 'a real date and time' } });
+    context.addIssue({ code: 'custom', params: { requirement: TIMESTAMP_REQUIREMENT } });
   }
   return timestamp;
 });

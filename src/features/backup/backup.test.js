@@ -96,7 +96,7 @@ describe('import', () => {
     await press('Back');
 
     expect(context.files.sharedFiles).toHaveLength(1);
-    expect(screen.getByText(/^Backup from [23] Jan 2027/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Backup from [23]\sJan\s2027/)).toBeOnTheScreen();
   });
 
   test('a failed import keeps the data and can be repeated', async () => {

@@ -13,13 +13,16 @@ import { useDataReplacement } from '../hooks/useDataReplacement';
 import { ExportFirstButton } from './ExportFirstButton';
 import { RecordCounts, StoredRecordCounts } from './RecordCounts';
 
+// Non-breaking spaces keep the date on one line of the title.
+const DATE_TOKENS = 'd\u00a0MMM\u00a0yyyy';
+
 /** Shows what the validated `backup` holds, and imports it once the user confirms. */
 export function ImportConfirmation({ backup, onCancel }) {
   const hasStoredData = useProfile() !== null;
   const [importBackup, progress] = useDataReplacement(backupApi.endpoints.importBackup, () => ({
     message: 'Backup imported.',
   }));
-  const exportDate = formatDate(DateTime.fromISO(backup.exportedAt).toISODate(), 'd MMM yyyy');
+  const exportDate = formatDate(DateTime.fromISO(backup.exportedAt).toISODate(), DATE_TOKENS);
 
   const footer =
     progress !== null ? (
@@ -42,7 +45,7 @@ export function ImportConfirmation({ backup, onCancel }) {
     <Screen header={<StackHeader title="Import backup" />} footer={footer}>
       <ScreenIntro title={`Backup from ${exportDate}`}>
         {hasStoredData
-          ? 'It replaces everything on this phone, including your profile and targets. Export first to keep a copy.'
+          ? 'It replaces everything on this phone, including your profile and targets.'
           : 'It brings back your profile and targets, and everything below.'}
       </ScreenIntro>
       {hasStoredData ? (

@@ -19,7 +19,7 @@ const CARD_HEIGHT = (ROWS.length + 1) * (sizes.touchTarget + 1) + 1;
 
 /** One figure per column. At large text sizes the figures go below the label. */
 function CountRow({ label, accent, cells }) {
-  const { isLargeText } = useLayoutMode();
+  const { isLargeText, isNarrow } = useLayoutMode();
   const spokenCells = cells.map(({ text, spokenSuffix }) => `${text} ${spokenSuffix}`);
   return (
     <View
@@ -29,7 +29,7 @@ function CountRow({ label, accent, cells }) {
       style={isLargeText ? styles.stackedRow : styles.row}
     >
       <View style={[styles.label, !isLargeText && styles.flexible]}>
-        <View style={[styles.dot, { backgroundColor: accent }]} />
+        {!isNarrow && <View style={[styles.dot, { backgroundColor: accent }]} />}
         <Text variant="bodyStrong" style={styles.flexible}>
           {label}
         </Text>

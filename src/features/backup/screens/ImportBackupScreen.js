@@ -47,11 +47,7 @@ export function ImportBackupScreen() {
 
   const footer =
     progress === null ? (
-      <Button
-        label={refusalMessage ? 'Choose another file' : 'Choose file'}
-        icon={FolderOpen}
-        onPress={chooseFile}
-      />
+      <Button label="Choose file" icon={FolderOpen} onPress={chooseFile} />
     ) : (
       <TaskProgress label="Checking the file" progress={progress} />
     );
