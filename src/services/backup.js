@@ -8,6 +8,7 @@ import {
   deleteAllRows,
   listPageRows,
   listTablePages,
+  runWithoutIndexes,
 } from '@/storage/repositories/tables';
 import { insertRows } from '@/storage/rows';
 import { BYTES_PER_MB, captureRefusal, pickTextFile, sendFiles } from './fileTransfer';
@@ -97,10 +98,12 @@ export function pickBackup({ files }, { onProgress } = {}) {
 export function importBackup({ database }, { backup: { tables }, onProgress }) {
   return database.runTransaction(async (transaction) => {
     const advanceProgress = createProgressTracker(countRows(tables), onProgress);
-    await deleteAllRows(transaction, TABLE_NAMES);
-    for (const tableName of TABLE_NAMES) {
-      await insertRows(transaction, tableName, tables[tableName], advanceProgress);
-    }
+    await runWithoutIndexes(transaction, async () => {
+      await deleteAllRows(transaction, TABLE_NAMES);
+      for (const tableName of TABLE_NAMES) {
+        await insertRows(transaction, tableName, tables[tableName], advanceProgress);
+      }
+    });
   });
 }
 

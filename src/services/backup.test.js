@@ -146,6 +146,21 @@ describe('import', () => {
     expect(onProgress).toHaveBeenLastCalledWith(1);
   });
 
+  test.each([
+    ['succeeds', /never matched/],
+    ['fails', /INSERT INTO workoutSets/],
+  ])('keeps every index when it %s', async (_, failedPattern) => {
+    const context = await createSampleContext('1-week');
+    const readSchema = () =>
+      context.connection.getAllAsync('SELECT name, sql FROM sqlite_schema ORDER BY name');
+    const expectedSchema = await readSchema();
+    failStatements(context, failedPattern);
+
+    await Promise.allSettled([importBackupText(context, readFixtureText())]);
+
+    expect(await readSchema()).toEqual(expectedSchema);
+  });
+
   test('Cancel in the picker returns no backup', async () => {
     expect(await pickBackup(await createEmptyContext())).toEqual({ backup: null });
   });

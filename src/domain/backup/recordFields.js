@@ -19,8 +19,9 @@ const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]/u;
 
 /** Returns `text` in UTC with milliseconds, so that timestamps sort as text, or null if invalid. */
 function normalizeTimestamp(text) {
-  const isWellFormed = TIMESTAMP_PATTERN.test(text) && isCalendarDate(text.slice(0, 10));
-  return isWellFormed ? new Date(text).toJSON() : null;
+  const timestamp = TIMESTAMP_PATTERN.test(text) ? new Date(text).toJSON() : null;
+  // Date turns 30 February into March, so text that it changed needs the calendar check.
+  return timestamp === text || isCalendarDate(text.slice(0, 10)) ? timestamp : null;
 }
 
 export const timestampSchema = z.string().transform((text, context) => {

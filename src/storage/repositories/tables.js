@@ -28,6 +28,19 @@ export async function deleteAllRows(connection, tableNames) {
   }
 }
 
+/**
+ * Runs `callback()` without the declared indexes, then builds them again, which is faster than
+ * updating them for every row. `transaction` must be open, so that a failure restores them.
+ */
+export async function runWithoutIndexes(transaction, callback) {
+  const indexes = await transaction.getAllAsync(
+    "SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND sql IS NOT NULL",
+  );
+  await transaction.execAsync(indexes.map(({ name }) => `DROP INDEX ${name};`).join('\n'));
+  await callback();
+  await transaction.execAsync(indexes.map(({ sql }) => `${sql};`).join('\n'));
+}
+
 export function countStoredRecords(connection) {
   return connection.getFirstAsync(
     `SELECT
