@@ -1,7 +1,9 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const rootConfig = require('../metro.config');
 
 const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = rootConfig.transformer.getTransformOptions;
 config.watchFolders = [path.join(__dirname, '..')];
 // expo-sqlite runs as WebAssembly in the browser preview.
 config.resolver.assetExts.push('wasm');
