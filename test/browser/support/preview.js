@@ -8,9 +8,12 @@ import which from 'which';
 const EXPORT_DIRECTORY = path.join(__dirname, '../../../dev/dist');
 const LAUNCH_TIMEOUT_MS = 90_000;
 const CHROMIUM_ARGUMENTS = ['--disable-gpu', '--disable-quic', '--disable-background-networking'];
-
+const PHONE_OPTIONS = {
+  viewport: { width: 390, height: 844 },
+  timezoneId: 'Europe/Berlin',
+  hasTouch: true,
+};
 export const DEFAULT_NOW = '2027-01-14T12:30';
-export const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 
 export async function startPreviewServer() {
   const server = http.createServer((request, response) =>
@@ -26,25 +29,36 @@ export async function startPreviewServer() {
   };
 }
 
-export function launchChromium() {
+function getLaunchOptions() {
   const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium');
-  return chromium.launch({ executablePath, args: CHROMIUM_ARGUMENTS });
+  return { executablePath, args: CHROMIUM_ARGUMENTS };
 }
 
-/** Returns a page with storage of its own. `contextOptions` are Playwright's. */
+export function launchChromium() {
+  return chromium.launch(getLaunchOptions());
+}
+
+/** Returns a page with temporary storage of its own. `contextOptions` are Playwright's. */
 export async function createPhonePage(browser, contextOptions) {
-  const context = await browser.newContext({
-    viewport: DEFAULT_VIEWPORT,
-    timezoneId: 'Europe/Berlin',
-    hasTouch: true,
-    ...contextOptions,
-  });
+  const context = await browser.newContext({ ...PHONE_OPTIONS, ...contextOptions });
   return context.newPage();
 }
 
-/** Loads the app and waits for its first screen. dev/browser documents the URL `parameters`. */
-export async function openApp(page, previewUrl, { now = DEFAULT_NOW, ...parameters } = {}) {
+/** Returns a page whose database is a real file in `profileDirectory`, as it is on a phone. */
+export async function launchPersistentPhonePage(profileDirectory) {
+  const options = { ...getLaunchOptions(), ...PHONE_OPTIONS };
+  const context = await chromium.launchPersistentContext(profileDirectory, options);
+  return context.pages()[0];
+}
+
+/** dev/browser/createBrowserPlatform.js documents the `parameters`. */
+export function createAppUrl(previewUrl, { now = DEFAULT_NOW, ...parameters } = {}) {
   const definedParameters = Object.entries({ now, ...parameters }).filter(([, value]) => value);
-  await page.goto(`${previewUrl}?${new URLSearchParams(definedParameters)}`);
+  return `${previewUrl}?${new URLSearchParams(definedParameters)}`;
+}
+
+/** Loads the app and waits for its first screen. */
+export async function openApp(page, previewUrl, parameters) {
+  await page.goto(createAppUrl(previewUrl, parameters));
   await page.getByRole('heading').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
 }
