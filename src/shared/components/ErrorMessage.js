@@ -1,10 +1,18 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { colors, sizes } from '../theme';
 import { Text } from './Text';
 
 /** Renders nothing without a `message`. */
 export function ErrorMessage({ message }) {
+  useEffect(() => {
+    // iOS has no live regions and ignores the alert role.
+    if (message && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
   if (!message) {
     return null;
   }

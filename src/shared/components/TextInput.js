@@ -3,6 +3,8 @@ import { colors, getMaxFontScale, textStyles } from '../theme';
 
 /** An unframed input in the app's type. Forms use TextField and NumberField instead. */
 export function TextInput({ variant = 'input', style, ...inputProps }) {
+  // iOS centres a Text's glyphs in its lineHeight, but leaves an input's at the bottom of it.
+  const { fontFamily, fontSize, letterSpacing } = textStyles[variant];
   return (
     <NativeTextInput
       keyboardAppearance="dark"
@@ -11,7 +13,7 @@ export function TextInput({ variant = 'input', style, ...inputProps }) {
       cursorColor={colors.text}
       // An iOS number pad has a Done key only when returnKeyType is set.
       returnKeyType="done"
-      style={[textStyles[variant], styles.input, style]}
+      style={[{ fontFamily, fontSize, letterSpacing }, styles.input, style]}
       {...inputProps}
     />
   );
