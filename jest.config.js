@@ -28,8 +28,9 @@ const gestureHandlerMapper = {
 // Modules below the UI have no platform-specific code, so their tests run once, in plain Node.
 const NODE_TEST_PATTERN = '<rootDir>/(src/(domain|storage|services)|test/services|scripts|dev)/';
 const BROWSER_TEST_PATTERN = '<rootDir>/test/browser/';
+const ANDROID_TEST_PATTERN = '\\.android\\.test\\.js$';
 
-function createPhoneProject(platformName) {
+function createPhoneProject(platformName, ignoredPatterns = []) {
   return {
     displayName: platformName,
     preset: `jest-expo/${platformName}`,
@@ -38,7 +39,12 @@ function createPhoneProject(platformName) {
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupPhone.js'],
     testMatch: ['**/*.test.js'],
-    testPathIgnorePatterns: ['/node_modules/', NODE_TEST_PATTERN, BROWSER_TEST_PATTERN],
+    testPathIgnorePatterns: [
+      '/node_modules/',
+      NODE_TEST_PATTERN,
+      BROWSER_TEST_PATTERN,
+      ...ignoredPatterns,
+    ],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   };
@@ -58,7 +64,7 @@ module.exports = {
         '<rootDir>/(test/services|scripts|dev)/**/*.test.js',
       ],
     },
-    createPhoneProject('ios'),
+    createPhoneProject('ios', [ANDROID_TEST_PATTERN]),
     createPhoneProject('android'),
   ],
 };
