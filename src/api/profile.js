@@ -8,7 +8,14 @@ import {
 } from '@/services/profile';
 import { baseApi, defineRead, defineWrite, TAGS } from './baseApi';
 
-export const profileApi = baseApi.injectEndpoints({
+export const {
+  useGetProfileQuery,
+  useGetPlanBasisQuery,
+  useCompleteOnboardingMutation,
+  useSaveProfileDetailsMutation,
+  useSaveCustomTargetsMutation,
+  useSaveUnitsMutation,
+} = baseApi.injectEndpoints({
   endpoints: (builder) => ({
     getProfile: defineRead(builder, getProfile, [TAGS.profile]),
     getPlanBasis: defineRead(builder, getPlanBasis, [TAGS.measurements, TAGS.targets]),
@@ -18,12 +25,3 @@ export const profileApi = baseApi.injectEndpoints({
     saveUnits: defineWrite(builder, saveUnits, [TAGS.profile]),
   }),
 });
-
-export const {
-  useGetProfileQuery,
-  useGetPlanBasisQuery,
-  useCompleteOnboardingMutation,
-  useSaveProfileDetailsMutation,
-  useSaveCustomTargetsMutation,
-  useSaveUnitsMutation,
-} = profileApi;

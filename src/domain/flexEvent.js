@@ -15,7 +15,7 @@ export const flexEventSchema = z.object({
   spreadDays: createValueSchema(QUANTITIES.spreadDays),
 });
 
-export function getFirstReductionDate({ date, spreadDays }) {
+function getFirstReductionDate({ date, spreadDays }) {
   return addDays(date, -spreadDays);
 }
 

@@ -6,11 +6,11 @@ import round from 'lodash/round';
 import { addDays, DAYS_PER_WEEK, getWeekStart, listDates } from './dates';
 
 export const TREND_WINDOW_DAYS = 7;
-export const MIN_TREND_READING_COUNT = 3;
+const MIN_TREND_READING_COUNT = 3;
 /** The number of days, ending on a date, that its trend and 7-day change depend on. */
 export const TREND_CHANGE_WINDOW_DAYS = 2 * TREND_WINDOW_DAYS;
 
-export function listWindowReadings(readings, date) {
+function listWindowReadings(readings, date) {
   const startDate = addDays(date, -(TREND_WINDOW_DAYS - 1));
   return readings.filter((reading) => reading.date >= startDate && reading.date <= date);
 }

@@ -2,11 +2,12 @@ import meanBy from 'lodash/meanBy';
 import round from 'lodash/round';
 import sumBy from 'lodash/sumBy';
 import { addDays, DAYS_PER_WEEK, getWeekStart } from './dates';
+import { listReadings } from './measurement';
 import { calculateTrendChange } from './trend';
 
 export const MIN_LOGGED_DAY_COUNT = 3;
 export const CALORIE_TOLERANCE_PERCENT = 10;
-export const MIN_PROTEIN_PERCENT = 90;
+const MIN_PROTEIN_PERCENT = 90;
 
 /** Returns the Monday of the last complete week, which is the newest that can have a review. */
 export function getPreviousWeekStart(currentDate) {
@@ -26,10 +27,10 @@ export function isProteinOnTarget(proteinG, targetProteinG) {
   return calculatePercent(proteinG, targetProteinG) >= MIN_PROTEIN_PERCENT;
 }
 
-/** Returns the mean of the values at `path` that are not null, or null without any. */
-function calculateMean(rows, path) {
-  const presentRows = rows.filter((row) => row[path] !== null);
-  return presentRows.length > 0 ? meanBy(presentRows, path) : null;
+/** Returns the mean of the values of `fieldName` that are not null, or null without any. */
+function calculateMean(rows, fieldName) {
+  const presentRows = rows.filter((row) => row[fieldName] !== null);
+  return presentRows.length > 0 ? meanBy(presentRows, fieldName) : null;
 }
 
 function summarizeNutrition(days) {
@@ -50,10 +51,7 @@ function summarizeNutrition(days) {
 }
 
 function summarizeMeasurements(measurements, previousMeasurements, weekEnd) {
-  const weightReadings = [...previousMeasurements, ...measurements].map(({ date, weightKg }) => ({
-    date,
-    value: weightKg,
-  }));
+  const weightReadings = listReadings([...previousMeasurements, ...measurements], 'weightKg');
   const avgWaistCm = calculateMean(measurements, 'waistCm');
   const previousAvgWaistCm = calculateMean(previousMeasurements, 'waistCm');
   const hasBothWaists = avgWaistCm !== null && previousAvgWaistCm !== null;

@@ -32,7 +32,7 @@ export const ROUTES = {
   privacy: 'Privacy',
   licences: 'Licences',
 
-  exportData: 'ExportData',
+  exportBackup: 'ExportBackup',
   importBackup: 'ImportBackup',
   deleteAllData: 'DeleteAllData',
   importHistory: 'ImportHistory',

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { getControl, launchApp, press } from '@test/support/app';
-import { chooseFile, confirmDeletion, openFromMore } from '@test/support/backupActions';
+import { getControl, launchApp, openFromMore, press } from '@test/support/app';
+import { chooseFile, confirmDeletion } from '@test/support/backupActions';
 import { createSampleContext } from '@test/support/sampleContext';
 import { readAllTables } from '@test/support/serviceContext';
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { launchApp } from '@test/support/app';
-import { chooseFile, openFromMore } from '@test/support/backupActions';
+import { launchApp, openFromMore } from '@test/support/app';
+import { chooseFile } from '@test/support/backupActions';
 import { editFixture } from '@test/support/backups';
 import { createSampleContext } from '@test/support/sampleContext';
 import { readAllTables } from '@test/support/serviceContext';

@@ -75,6 +75,11 @@ export function openTab(name) {
   return sendEvent(screen.getByRole('tab', { name }), 'press');
 }
 
+export async function openFromMore(rowName) {
+  await openTab('More');
+  await press(rowName);
+}
+
 /** Replaces the text of the input labelled `label`. */
 export function enterText(label, text) {
   return sendEvent(getActiveView().getByLabelText(label), 'changeText', text);

@@ -1,9 +1,4 @@
-import { answerDialog, openTab, press } from './app';
-
-export async function openFromMore(name) {
-  await openTab('More');
-  await press(name);
-}
+import { answerDialog, press } from './app';
 
 /** On the import screen, picks `file`: the argument of the fake's setPickedFile. */
 export function chooseFile({ files }, file) {

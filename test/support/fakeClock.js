@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 
 /** A Thursday. */
-export const DEFAULT_LOCAL_TIME = '2027-01-14T12:30';
+const DEFAULT_LOCAL_TIME = '2027-01-14T12:30';
 
 /**
  * A settable clock. `localTime` is an ISO date and time without an offset, read in `zone`.

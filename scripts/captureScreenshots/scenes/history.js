@@ -2,7 +2,7 @@ import {
   completeOnboarding,
   failStatements,
   getControl,
-  openTab,
+  openFromMore,
   press,
   stallStatements,
 } from '@test/browser/support/actions';
@@ -24,11 +24,6 @@ const LONG_NAMES_TEXT = `Day,Group,Food Name,Amount,Energy (kcal)\n2026-03-02,Di
 async function previewText(page, text, fileName) {
   await pickHistoryText(page, text, fileName);
   await getControl(page, 'Add to Leeway').waitFor();
-}
-
-async function openFromMore(page, rowName) {
-  await openTab(page, 'More');
-  await press(page, rowName);
 }
 
 const openExport = (page) => openFromMore(page, 'Export as spreadsheets');

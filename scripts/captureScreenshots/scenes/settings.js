@@ -1,15 +1,11 @@
 import {
   enterText,
   failStatements,
+  openFromMore,
   openTab,
   press,
   stallStatements,
 } from '@test/browser/support/actions';
-
-async function openFromMore(page, name) {
-  await openTab(page, 'More');
-  await press(page, name);
-}
 
 const SAMPLE = { data: '12-weeks' };
 

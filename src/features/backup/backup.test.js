@@ -6,12 +6,13 @@ import {
   delayWrites,
   getControl,
   launchApp,
+  openFromMore,
   openTab,
   press,
   resumeApp,
   waitForIdle,
 } from '@test/support/app';
-import { chooseFile, confirmDeletion, openFromMore } from '@test/support/backupActions';
+import { chooseFile, confirmDeletion } from '@test/support/backupActions';
 import { editFixture, readFixtureText } from '@test/support/backups';
 import { listRowLabels, swipeEntry } from '@test/support/foodActions';
 import { APPLE, seedEntry } from '@test/support/foodData';

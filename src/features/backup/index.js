@@ -7,7 +7,7 @@ export { BackupReminder } from './components/BackupReminder';
 export { ImportBackupScreen };
 
 export const backupScreens = {
-  [ROUTES.exportData]: ExportBackupScreen,
+  [ROUTES.exportBackup]: ExportBackupScreen,
   [ROUTES.importBackup]: ImportBackupScreen,
   [ROUTES.deleteAllData]: DeleteAllDataScreen,
 };

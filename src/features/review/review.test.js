@@ -5,13 +5,14 @@ import {
   advanceTime,
   getControl,
   launchApp,
+  openFromMore,
   openTab,
   pickDate,
   press,
   resumeApp,
   waitForIdle,
 } from '@test/support/app';
-import { chooseFile, openFromMore } from '@test/support/backupActions';
+import { chooseFile } from '@test/support/backupActions';
 import { readFixtureText } from '@test/support/backups';
 import { fillNewFood, openPicker } from '@test/support/foodActions';
 import { insertLogRows, insertMeals, insertWorkouts } from '@test/support/logRows';

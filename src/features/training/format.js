@@ -1,8 +1,7 @@
 import { formatCount, formatNumber } from '@/domain/numbers';
 import { formatQuantityInput, QUANTITIES } from '@/domain/quantities';
 import { convertFromMetric, getUnitSymbol } from '@/domain/units';
-
-const NO_BREAK_SPACE = '\u00a0';
+import { joinParts, NO_BREAK_SPACE, preventLineBreaks } from '@/shared/format/text';
 
 export const PHASE_LABELS = {
   logged: 'Logged',
@@ -11,12 +10,9 @@ export const PHASE_LABELS = {
   unfinished: 'Draft',
 };
 
-/** Joins the truthy `parts` with dots. A line breaks between parts, never inside one. */
-export function joinParts(parts) {
-  return parts
-    .filter(Boolean)
-    .map((part) => part.replaceAll(' ', NO_BREAK_SPACE))
-    .join(`${NO_BREAK_SPACE}· `);
+/** joinParts for short `parts`, none of which may break inside. */
+export function joinUnbrokenParts(parts) {
+  return joinParts(parts.filter(Boolean).map(preventLineBreaks));
 }
 
 export function formatSetWeight(weightKg, units) {
@@ -32,7 +28,7 @@ export function formatSet({ weightKg, reps }, units) {
 
 /** "100 × 5 · 97.5 × 5" */
 export function formatSets(sets, units) {
-  return joinParts(sets.map((set) => formatSet(set, units)));
+  return joinUnbrokenParts(sets.map((set) => formatSet(set, units)));
 }
 
 /** "116.7", in the user's unit and without its symbol. */
@@ -54,7 +50,7 @@ export function describeWorkout(summary, { units, isNarrow }) {
     return 'No exercises yet';
   }
   const volumeText = `${formatWeightFigure(volumeKg, units, 0)} ${getUnitSymbol('weight', units)}`;
-  return joinParts([
+  return joinUnbrokenParts([
     !isNarrow && formatCount(exerciseCount, 'exercise'),
     formatSetProgress(summary),
     status === 'completed' && volumeKg > 0 && volumeText,

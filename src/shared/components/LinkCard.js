@@ -3,14 +3,11 @@ import { spacing } from '../theme';
 import { Card } from './Card';
 import { ListRow } from './ListRow';
 
-/**
- * A card that opens another screen. It takes ListRow's props; an `action`, such as a dismiss
- * button, replaces the chevron. `isHighlighted` tints the card with its `accent`.
- */
+/** A card that opens another screen, with ListRow's props. `isHighlighted` tints it with `accent`. */
 export function LinkCard({ isHighlighted = false, ...rowProps }) {
   return (
     <Card accent={isHighlighted ? rowProps.accent : undefined} style={styles.card}>
-      <ListRow hasChevron={!rowProps.action} {...rowProps} />
+      <ListRow hasChevron {...rowProps} />
     </Card>
   );
 }

@@ -7,9 +7,9 @@ export function Divider() {
 }
 
 /** A card of rows with dividers between them. */
-export function RowGroup({ children, ...viewProps }) {
+export function RowGroup({ children }) {
   return (
-    <View style={styles.group} {...viewProps}>
+    <View style={styles.group}>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={child.key}>
           {index > 0 && <Divider />}

@@ -10,13 +10,12 @@ const FOCUSED_FIELD_MARGIN = 48;
  * A scrolling screen whose children are stacked with the standard gap. `header` and `footer` are
  * fixed. With `hasInputs`, the focused field is kept above the keyboard and the footer.
  */
-export function Screen({ header, footer, hasInputs = false, scrollRef, children }) {
+export function Screen({ header, footer, hasInputs = false, children }) {
   const ScrollContainer = hasInputs ? KeyboardAwareScrollView : ScrollView;
   return (
     <ScreenFrame header={header} footer={footer}>
       {({ contentStyle, footerHeight }) => (
         <ScrollContainer
-          ref={scrollRef}
           contentContainerStyle={[contentStyle, styles.content]}
           keyboardShouldPersistTaps="handled"
           indicatorStyle="white"

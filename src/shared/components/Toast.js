@@ -14,7 +14,7 @@ import { Text } from './Text';
 
 const UNDO_FAILED_MESSAGE = 'That couldn’t be undone. Please try again.';
 
-export function Toast({ toast }) {
+function Toast({ toast }) {
   const dispatch = useDispatch();
   const { haptics } = usePlatform();
   const units = useUnits();

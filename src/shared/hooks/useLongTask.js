@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useUntrackedWrite } from './useUntrackedWrite';
 
 /**
  * Runs the mutation `endpoint` without storing its argument or result in Redux, for services that
@@ -7,14 +7,12 @@ import { useDispatch } from 'react-redux';
  * `{ data, error }` and adds `onProgress` to the argument. `progress` is null while idle, else 0–1.
  */
 export function useLongTask(endpoint) {
-  const dispatch = useDispatch();
+  const runWrite = useUntrackedWrite(endpoint);
   const [progress, setProgress] = useState(null);
 
   async function runTask(argument) {
     setProgress(0);
-    const result = await dispatch(
-      endpoint.initiate({ ...argument, onProgress: setProgress }, { track: false }),
-    );
+    const result = await runWrite({ ...argument, onProgress: setProgress });
     setProgress(null);
     return result;
   }

@@ -23,9 +23,9 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, page: 20, xl: 24, xxl: 32
 
 export const radii = { input: 12, button: 16, card: 20, sheet: 28, full: 999 };
 
-export const sizes = { touchTarget: 44, control: 52, iconSmall: 16, icon: 20, iconLarge: 28 };
+export const sizes = { touchTarget: 44, control: 52, iconSmall: 16, icon: 20 };
 
-export const durationsMs = { short: 150, medium: 220, long: 300 };
+export const durationsMs = { medium: 220, long: 300 };
 
 /** Returns the six-digit hex `color` at `opacity`; the default is the tint of an accent. */
 export function createTint(color, opacity = 0.12) {

@@ -19,7 +19,7 @@ export function BackupReminder() {
   }
 
   function openExport() {
-    navigation.navigate(ROUTES.exportData);
+    navigation.navigate(ROUTES.exportBackup);
     return postponeReminder();
   }
 

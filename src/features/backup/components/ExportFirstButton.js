@@ -10,7 +10,7 @@ export function ExportFirstButton({ disabled }) {
       variant="neutral"
       label="Export first"
       disabled={disabled}
-      onPress={() => navigation.navigate(ROUTES.exportData)}
+      onPress={() => navigation.navigate(ROUTES.exportBackup)}
     />
   );
 }

@@ -1,5 +1,7 @@
+import FolderDown from 'lucide-react-native/icons/folder-down';
+import Share from 'lucide-react-native/icons/share';
 import { backupApi, usePostponeBackupReminderMutation } from '@/api/backup';
-import { ExportButtons } from '@/shared/components/ExportButtons';
+import { Button } from '@/shared/components/Button';
 import { Notice } from '@/shared/components/Notice';
 import { Screen } from '@/shared/components/Screen';
 import { ScreenIntro } from '@/shared/components/ScreenIntro';
@@ -24,7 +26,16 @@ export function ExportBackupScreen() {
 
   const footer =
     progress === null ? (
-      <ExportButtons shareLabel="Share backup" onExport={exportTo} />
+      <>
+        <Button label="Share backup" icon={Share} onPress={() => exportTo('share')} />
+        <Button
+          variant="neutral"
+          size="large"
+          label="Save to folder"
+          icon={FolderDown}
+          onPress={() => exportTo('directory')}
+        />
+      </>
     ) : (
       <TaskProgress label="Preparing your backup" progress={progress} />
     );

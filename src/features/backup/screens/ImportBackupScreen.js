@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -6,8 +5,8 @@ import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { backupApi } from '@/api/backup';
 import { Button } from '@/shared/components/Button';
+import { FileRefusalCard } from '@/shared/components/FileRefusalCard';
 import { ListRow } from '@/shared/components/ListRow';
-import { MessageCard } from '@/shared/components/MessageCard';
 import { Notice } from '@/shared/components/Notice';
 import { RowGroup } from '@/shared/components/RowGroup';
 import { Screen } from '@/shared/components/Screen';
@@ -15,7 +14,6 @@ import { ScreenIntro } from '@/shared/components/ScreenIntro';
 import { StackHeader } from '@/shared/components/StackHeader';
 import { TaskProgress } from '@/shared/components/TaskProgress';
 import { useLongTask } from '@/shared/hooks/useLongTask';
-import { colors } from '@/shared/theme';
 import { ImportConfirmation } from '../components/ImportConfirmation';
 
 const STEPS = [
@@ -59,12 +57,7 @@ export function ImportBackupScreen() {
       </ScreenIntro>
       {refusalMessage ? (
         <>
-          <MessageCard
-            icon={CircleAlert}
-            accent={colors.error}
-            title="Can’t import this file"
-            message={refusalMessage}
-          />
+          <FileRefusalCard message={refusalMessage} />
           <Notice>Nothing on this phone was changed.</Notice>
         </>
       ) : (

@@ -1,13 +1,11 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Table from 'lucide-react-native/icons/table';
 import { Button } from '@/shared/components/Button';
+import { FileRefusalCard } from '@/shared/components/FileRefusalCard';
 import { ListRow } from '@/shared/components/ListRow';
-import { MessageCard } from '@/shared/components/MessageCard';
 import { RowGroup } from '@/shared/components/RowGroup';
 import { ScreenIntro } from '@/shared/components/ScreenIntro';
 import { SectionLabel } from '@/shared/components/SectionLabel';
-import { colors } from '@/shared/theme';
 import { TOPIC_STYLES } from '../presentation';
 import { StepScreen } from './StepScreen';
 
@@ -49,12 +47,7 @@ export function ChooseFileStep({ refusalMessage, progress, onChooseFile }) {
       buttons={<Button label={label} icon={FolderOpen} onPress={onChooseFile} />}
     >
       {refusalMessage ? (
-        <MessageCard
-          icon={CircleAlert}
-          accent={colors.error}
-          title="Can’t import this file"
-          message={refusalMessage}
-        />
+        <FileRefusalCard message={refusalMessage} />
       ) : (
         <ScreenIntro title="Bring your history">
           Export a CSV file from your old app, then choose it here. You’ll see what it holds first,

@@ -3,8 +3,8 @@ import { ListRow } from '@/shared/components/ListRow';
 import { RowGroup } from '@/shared/components/RowGroup';
 import { formatDate } from '@/shared/format/dates';
 import { formatMeasure } from '@/shared/format/measures';
+import { preventLineBreaks } from '@/shared/format/text';
 import { useUnits } from '@/shared/hooks/useProfile';
-import { preventLineBreaks } from '../presentation';
 
 function formatDay(date) {
   return formatDate(date, 'ccc d MMM yyyy');

@@ -1,20 +1,21 @@
-import { StyleSheet, View } from 'react-native';
-import { Text } from '@/shared/components/Text';
+import { StyleSheet } from 'react-native';
+import { ScreenIntro } from '@/shared/components/ScreenIntro';
 import { useLayoutMode } from '@/shared/hooks/useLayoutMode';
-import { colors, spacing } from '@/shared/theme';
+import { spacing } from '@/shared/theme';
 
 export function StepTitle({ title, subtitle }) {
   const { isNarrow } = useLayoutMode();
   return (
-    <View style={styles.titles}>
-      <Text variant={isNarrow ? 'title' : 'largeTitle'} role="heading">
-        {title}
-      </Text>
-      <Text color={colors.secondaryText}>{subtitle}</Text>
-    </View>
+    <ScreenIntro
+      title={title}
+      titleVariant={isNarrow ? 'title' : 'largeTitle'}
+      style={styles.intro}
+    >
+      {subtitle}
+    </ScreenIntro>
   );
 }
 
 const styles = StyleSheet.create({
-  titles: { gap: spacing.sm, marginBottom: spacing.sm, marginTop: spacing.md },
+  intro: { marginBottom: spacing.sm, marginTop: spacing.md },
 });

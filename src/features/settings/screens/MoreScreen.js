@@ -35,7 +35,7 @@ const TOOL_LINKS = [
 ];
 
 const DATA_LINKS = [
-  { route: ROUTES.exportData, title: 'Export backup', icon: Share },
+  { route: ROUTES.exportBackup, title: 'Export backup', icon: Share },
   { route: ROUTES.importBackup, title: 'Import backup', icon: Download },
   { route: ROUTES.importHistory, title: 'Import from another app', icon: FileDown },
   { route: ROUTES.exportSpreadsheets, title: 'Export as spreadsheets', icon: Table },

@@ -7,7 +7,7 @@ import { Text } from '@/shared/components/Text';
 import { formatMeasure } from '@/shared/format/measures';
 import { useUnits } from '@/shared/hooks/useProfile';
 import { colors, sizes, spacing } from '@/shared/theme';
-import { formatSet, joinParts } from '../format';
+import { formatSet, joinUnbrokenParts } from '../format';
 
 const METRIC_DESCRIPTIONS = {
   oneRepMaxKg: (set, units) =>
@@ -33,7 +33,7 @@ export function PersonalBestsCard({ personalBests, exercisesById }) {
             {exercisesById[set.exerciseId].name}, {formatSet(set, units)}
           </Text>
           <Text variant="caption">
-            {joinParts(metricNames.map((name) => METRIC_DESCRIPTIONS[name](set, units)))}
+            {joinUnbrokenParts(metricNames.map((name) => METRIC_DESCRIPTIONS[name](set, units)))}
           </Text>
         </View>
       ))}

@@ -8,7 +8,7 @@ import { Sheet } from '@/shared/components/Sheet';
 import { formatRelativeDate } from '@/shared/format/dates';
 import { useCurrentDate } from '@/shared/hooks/useCalendar';
 import { colors } from '@/shared/theme';
-import { formatSetProgress, joinParts } from '../format';
+import { formatSetProgress, joinUnbrokenParts } from '../format';
 import { useWorkoutNavigation } from '../hooks/useWorkoutNavigation';
 import { NewWorkoutButton } from './NewWorkoutButton';
 
@@ -26,7 +26,7 @@ function WorkoutOptions({ heading, verb, icon, workouts, onSelect }) {
                 key={workout.id}
                 aria-label={`${verb} ${workout.name}, ${dateText}`}
                 title={workout.name}
-                subtitle={joinParts([dateText, formatSetProgress(workout)])}
+                subtitle={joinUnbrokenParts([dateText, formatSetProgress(workout)])}
                 icon={icon}
                 accent={colors.training}
                 onPress={() => onSelect(workout)}

@@ -12,7 +12,7 @@ import { formatRelativeDate } from '@/shared/format/dates';
 import { useCurrentDate } from '@/shared/hooks/useCalendar';
 import { useLayoutMode } from '@/shared/hooks/useLayoutMode';
 import { colors, spacing } from '@/shared/theme';
-import { joinParts, PHASE_LABELS } from '../format';
+import { joinUnbrokenParts, PHASE_LABELS } from '../format';
 import { useWorkoutNavigation } from '../hooks/useWorkoutNavigation';
 import { StartWorkoutSheet } from './StartWorkoutSheet';
 
@@ -33,7 +33,7 @@ function describeDay(day, workout, currentDate) {
   const otherCount = day.workouts.length - 1;
   const phase = getWorkoutPhase(workout, currentDate);
   const { completedSetCount, setCount } = workout;
-  const caption = joinParts([
+  const caption = joinUnbrokenParts([
     PHASE_LABELS[phase],
     phase === 'inProgress' ? `${completedSetCount}/${setCount}` : formatCount(setCount, 'set'),
     otherCount > 0 && `${otherCount} more`,

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useDispatch } from 'react-redux';
 import { workoutsApi } from '@/api/workouts';
+import { useUntrackedWrite } from '@/shared/hooks/useUntrackedWrite';
 import { ROUTES } from '@/shared/routes';
 
 /** Returns the stable functions `openWorkout(summary)` and `startWorkout({ date, sourceWorkoutId? })`. */
 export function useWorkoutNavigation() {
   const navigation = useNavigation();
-  const dispatch = useDispatch();
+  const createDraft = useUntrackedWrite(workoutsApi.endpoints.startWorkout);
 
   return useMemo(
     () => ({
@@ -16,14 +16,12 @@ export function useWorkoutNavigation() {
         navigation.navigate(routeName, { workoutId: id });
       },
       async startWorkout(argument) {
-        const { data, error } = await dispatch(
-          workoutsApi.endpoints.startWorkout.initiate(argument, { track: false }),
-        );
+        const { data, error } = await createDraft(argument);
         if (!error) {
           navigation.navigate(ROUTES.workoutEditor, { workoutId: data.workoutId, isNew: true });
         }
       },
     }),
-    [navigation, dispatch],
+    [navigation, createDraft],
   );
 }

@@ -12,7 +12,7 @@ export const selectEditor = workoutEditorSlice.selectSlice;
 
 export const selectWorkout = (state) => selectEditor(state).workout;
 
-export const selectSets = (state) => selectEditor(state).sets;
+const selectSets = (state) => selectEditor(state).sets;
 
 export const selectExerciseIds = (state) => listExerciseIds(selectSets(state));
 
