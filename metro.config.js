@@ -2,10 +2,10 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// React Native's own defaults in place of Expo's. Expo's import transform adds a getter for each
-// export, which enlarges the bytecode; inline requires evaluate a module only when it is first used.
+// React Native's own import transform in place of Expo's, which adds a getter for each export and
+// so enlarges the bytecode.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: false, inlineRequires: true },
+  transform: { experimentalImportSupport: false, inlineRequires: false },
 });
 
 module.exports = config;

@@ -5,7 +5,7 @@ import { flexScreens } from '@/features/flex';
 import { foodScreens } from '@/features/food';
 import { historyImportScreens } from '@/features/history-import';
 import { OnboardingScreen } from '@/features/onboarding';
-import { progressScreens } from '@/features/progress';
+import { ProgressPrefetcher, progressScreens } from '@/features/progress';
 import { ReviewGenerator, reviewScreens } from '@/features/review';
 import { settingsScreens } from '@/features/settings';
 import { trainingScreens } from '@/features/training';
@@ -49,6 +49,7 @@ export function RootNavigator() {
       documentTitle={{ enabled: false }}
     >
       {hasProfile && <ReviewGenerator />}
+      {hasProfile && <ProgressPrefetcher />}
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />

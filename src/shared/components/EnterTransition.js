@@ -1,20 +1,12 @@
-import { useEffect } from 'react';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { durationsMs, spacing } from '../theme';
 
-/** Slides its content up by `distance` when it mounts. Reanimated honours reduced motion. */
+/** Slides its content up by `distance` when it mounts, unless the user has reduced motion. */
 export function EnterTransition({ distance = spacing.md, style, ...viewProps }) {
-  const offset = useSharedValue(distance);
-  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-
-  useEffect(() => {
-    offset.set(withTiming(0, { duration: durationsMs.medium, easing: Easing.out(Easing.cubic) }));
-  }, [offset]);
-
-  return <Animated.View style={[style, animatedStyle]} {...viewProps} />;
+  const animationStyle = !useReducedMotion() && {
+    animationName: { from: { transform: [{ translateY: distance }] } },
+    animationDuration: durationsMs.medium,
+    animationTimingFunction: 'ease-out',
+  };
+  return <Animated.View style={[style, animationStyle]} {...viewProps} />;
 }

@@ -1,4 +1,4 @@
-import { useCallback, useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { useCallback, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import RawBottomSheet from 'react-native-raw-bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,7 +12,8 @@ import { SheetPanel } from './SheetPanel';
  *
  * `onClose` runs once the sheet has left the screen, however it was dismissed. To close it from
  * code, `await ref.current.dismiss()`; only then navigate or open another sheet, because iOS cannot
- * present over a modal. `initialFocusRef` is the input to focus. `footer` does not scroll.
+ * present over a modal. `dismiss({ isAnimated: false })` skips the fade before a screen transition.
+ * `initialFocusRef` is the input to focus. `footer` does not scroll.
  */
 export function Sheet({ ref, onClose, initialFocusRef, ...panelProps }) {
   const dispatch = useDispatch();
@@ -20,6 +21,7 @@ export function Sheet({ ref, onClose, initialFocusRef, ...panelProps }) {
   const rawSheetRef = useRef(null);
   const onCloseRef = useRef(onClose);
   const resolveDismissRef = useRef(null);
+  const [animationType, setAnimationType] = useState('fade');
 
   useLayoutEffect(() => {
     onCloseRef.current = onClose;
@@ -39,8 +41,9 @@ export function Sheet({ ref, onClose, initialFocusRef, ...panelProps }) {
   const handleDismissed = useCallback(() => onCloseRef.current(), []);
 
   const dismiss = useCallback(
-    () =>
+    ({ isAnimated = true } = {}) =>
       new Promise((resolve) => {
+        setAnimationType(isAnimated ? 'fade' : 'none');
         resolveDismissRef.current = resolve;
         if (rawSheetRef.current) {
           rawSheetRef.current.close();
@@ -67,7 +70,7 @@ export function Sheet({ ref, onClose, initialFocusRef, ...panelProps }) {
       customAvoidingViewProps={{ enabled: false, behavior: undefined }}
       customModalProps={{
         'aria-label': panelProps.title,
-        animationType: 'fade',
+        animationType,
         navigationBarTranslucent: true,
         statusBarTranslucent: true,
         onShow: () => initialFocusRef?.current?.focus(),
@@ -79,7 +82,7 @@ export function Sheet({ ref, onClose, initialFocusRef, ...panelProps }) {
         draggableIcon: styles.dragArea,
       }}
     >
-      <SheetPanel onPressClose={dismiss} {...panelProps} />
+      <SheetPanel onPressClose={() => dismiss()} {...panelProps} />
     </RawBottomSheet>
   );
 }

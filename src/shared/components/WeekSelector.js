@@ -1,3 +1,4 @@
+import { memo, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useDispatch } from 'react-redux';
@@ -29,14 +30,15 @@ function listMarkers(day) {
   return markers;
 }
 
-function DayButton({ date, markers, isSelected, isToday, onPress }) {
+const DayButton = memo(function DayButton({ date, day, isSelected, isToday, onSelect }) {
+  const markers = listMarkers(day);
   const descriptions = markers.map((marker) => marker.description);
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       aria-label={[formatSpokenDate(date), ...descriptions].join(', ')}
-      onPress={onPress}
+      onPress={() => onSelect(date)}
       style={[styles.day, isToday && styles.today, isSelected && styles.selectedDay]}
     >
       <Text variant="tabLabel" color={isSelected ? colors.page : colors.label}>
@@ -63,7 +65,7 @@ function DayButton({ date, markers, isSelected, isToday, onPress }) {
       </View>
     </Touchable>
   );
-}
+});
 
 /** The seven days around the selected date. A swipe changes the week, as DayHeader's button can. */
 export function WeekSelector() {
@@ -78,18 +80,25 @@ export function WeekSelector() {
     { selectFromResult: selectQueryContent },
   );
 
-  function selectDate(date) {
-    haptics.notifySelected();
-    dispatch(dateSelected(date));
-  }
+  const selectDate = useCallback(
+    (date) => {
+      haptics.notifySelected();
+      dispatch(dateSelected(date));
+    },
+    [dispatch, haptics],
+  );
 
-  const swipe = Gesture.Pan()
-    .withTestId('week-swipe')
-    .runOnJS(true)
-    .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .onStart(({ velocityX }) =>
-      selectDate(addDays(selectedDate, velocityX < 0 ? DAYS_PER_WEEK : -DAYS_PER_WEEK)),
-    );
+  const swipe = useMemo(
+    () =>
+      Gesture.Pan()
+        .withTestId('week-swipe')
+        .runOnJS(true)
+        .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
+        .onStart(({ velocityX }) =>
+          selectDate(addDays(selectedDate, velocityX < 0 ? DAYS_PER_WEEK : -DAYS_PER_WEEK)),
+        ),
+    [selectDate, selectedDate],
+  );
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
@@ -98,10 +107,10 @@ export function WeekSelector() {
           <DayButton
             key={index}
             date={date}
-            markers={listMarkers(days?.[index])}
+            day={days?.[index]}
             isSelected={date === selectedDate}
             isToday={date === currentDate}
-            onPress={() => selectDate(date)}
+            onSelect={selectDate}
           />
         ))}
       </View>

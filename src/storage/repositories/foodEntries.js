@@ -31,14 +31,6 @@ export function summarizeCopyableMeals(connection, date, meals) {
   );
 }
 
-export async function findNextEntryPosition(connection, date) {
-  const { position } = await connection.getFirstAsync(
-    'SELECT coalesce(max(position) + 1, 0) AS position FROM foodEntries WHERE date = ?',
-    [date],
-  );
-  return position;
-}
-
 export function insertEntries(connection, entries) {
   return insertRows(connection, 'foodEntries', entries);
 }

@@ -60,7 +60,7 @@ export function AddFoodSheet({ food, date, meal, onAdded, onClose }) {
   const logFood = useUntrackedWrite(foodEntriesApi.endpoints.logFood);
   const logNewFood = useUntrackedWrite(foodEntriesApi.endpoints.logNewFood);
   const confirmLogged = useConfirmLogged();
-  const dismissSheet = () => sheetRef.current?.dismiss();
+  const dismissSheet = () => sheetRef.current?.dismiss({ isAnimated: false });
 
   async function addFood(servings) {
     const portion = { date, meal, servings };

@@ -1,4 +1,6 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { sumNutrients } from '@/domain/food';
 import { formatNumber } from '@/domain/numbers';
 import { FlexNotice } from '@/features/flex';
 import { Card } from '@/shared/components/Card';
@@ -39,8 +41,9 @@ function NutrientTotal({ label, unit, color, value, target }) {
   );
 }
 
-/** `day` is a result of useDayQuery, and `totals` one of sumNutrients. */
-export function DayTotalsCard({ day, totals }) {
+/** `day` is a result of useDayQuery. */
+export const DayTotalsCard = memo(function DayTotalsCard({ day, entries }) {
+  const totals = sumNutrients(entries);
   const { isLargeText } = useLayoutMode();
   return (
     <Card>
@@ -69,7 +72,7 @@ export function DayTotalsCard({ day, totals }) {
       <FlexNotice day={day} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   totals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },

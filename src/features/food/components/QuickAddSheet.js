@@ -28,7 +28,7 @@ export function QuickAddSheet({ date, meal, onAdded, onClose }) {
     const { data } = await logQuickAdd({ ...values, date, meal });
     if (data) {
       confirmLogged(data.entries, `Added ${formatKcal(values.kcal)} to ${formatMeal(meal)}`);
-      await sheetRef.current?.dismiss();
+      await sheetRef.current?.dismiss({ isAnimated: false });
       onAdded();
     }
   }

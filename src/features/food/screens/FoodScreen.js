@@ -1,6 +1,5 @@
 import { selectQueryContent } from '@/api/baseApi';
 import { useGetFoodLogQuery } from '@/api/foodEntries';
-import { sumNutrients } from '@/domain/food';
 import { MEALS } from '@/domain/meals';
 import { DayHeader } from '@/shared/components/DayHeader';
 import { ReadError, Skeleton } from '@/shared/components/QueryContent';
@@ -8,6 +7,7 @@ import { Screen } from '@/shared/components/Screen';
 import { WeekSelector } from '@/shared/components/WeekSelector';
 import { useSelectedDate } from '@/shared/hooks/useCalendar';
 import { useDayQuery } from '@/shared/hooks/useDayQuery';
+import { useDeferredWhileHidden } from '@/shared/hooks/useDeferredWhileHidden';
 import { DayLog } from '../components/DayLog';
 import { DayTotalsCard } from '../components/DayTotalsCard';
 
@@ -18,14 +18,15 @@ function DayContent({ date }) {
   const dayQuery = useDayQuery(date);
   const logQuery = useGetFoodLogQuery({ date }, { selectFromResult: selectQueryContent });
   // `currentData`, because `data` would still hold the previous date's entries.
-  const log = logQuery.currentData;
+  const log = useDeferredWhileHidden(logQuery.currentData);
+  const day = useDeferredWhileHidden(dayQuery.data);
 
   const failedQueries = [logQuery, dayQuery].filter((query) => query.isError);
   if (failedQueries.length > 0) {
     const refetch = () => failedQueries.forEach((query) => query.refetch());
     return <ReadError query={{ error: failedQueries[0].error, refetch }} />;
   }
-  if (!log || !dayQuery.data) {
+  if (!log || !day) {
     return (
       <>
         <Skeleton height={TOTALS_HEIGHT} />
@@ -37,7 +38,7 @@ function DayContent({ date }) {
   }
   return (
     <>
-      <DayTotalsCard day={dayQuery.data} totals={sumNutrients(log.entries)} />
+      <DayTotalsCard day={day} entries={log.entries} />
       <DayLog date={date} entries={log.entries} previousMeals={log.previousMeals} />
     </>
   );

@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue, useState } from 'react';
 import { useGetProgressQuery } from '@/api/progress';
-import { countDaysBetween } from '@/domain/dates';
 import { ImportHistoryLink } from '@/features/history-import';
 import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
@@ -11,7 +10,6 @@ import { SegmentedControl } from '@/shared/components/SegmentedControl';
 import { TabHeader } from '@/shared/components/TabHeader';
 import { useCurrentDate } from '@/shared/hooks/useCalendar';
 import { useLayoutMode } from '@/shared/hooks/useLayoutMode';
-import { useProfile } from '@/shared/hooks/useProfile';
 import { colors } from '@/shared/theme';
 import { MaintenanceSection } from '../components/MaintenanceSection';
 import { NoMeasurements } from '../components/NoMeasurements';
@@ -19,22 +17,16 @@ import { RecentMeasurements } from '../components/RecentMeasurements';
 import { RecompositionCard } from '../components/RecompositionCard';
 import { TrendCard } from '../components/TrendCard';
 import { WeeklyAveragesCard } from '../components/WeeklyAveragesCard';
+import { useInitialWeekCount } from '../hooks/useInitialWeekCount';
 import { useMeasurementSheet } from '../hooks/useMeasurementSheet';
 
 const RANGE_OPTIONS = [4, 12, 26].map((value) => ({ value, label: `${value} weeks` }));
-const NEW_PROFILE_DAY_COUNT = 56;
 const SKELETON_HEIGHTS = { summary: 126, chart: 294 };
-
-/** A new user's readings would fill only a corner of a longer range. */
-function getInitialWeekCount(profile, currentDate) {
-  const profileAgeDays = countDaysBetween(profile.disclaimerAcceptedAt.slice(0, 10), currentDate);
-  return profileAgeDays < NEW_PROFILE_DAY_COUNT ? 4 : 12;
-}
 
 function ProgressContent({ query, onLogWeight, onEditMeasurement }) {
   const progress = query.data;
   // What follows the weight chart is mostly off the screen, so it mounts after that chart is drawn.
-  const showsLowerSections = useDeferredValue(Boolean(progress));
+  const showsLowerSections = useDeferredValue(Boolean(progress), false);
   if (query.isError) {
     return <ReadError query={query} />;
   }
@@ -78,8 +70,7 @@ function ProgressContent({ query, onLogWeight, onEditMeasurement }) {
 
 export function ProgressScreen() {
   const currentDate = useCurrentDate();
-  const profile = useProfile();
-  const [weekCount, setWeekCount] = useState(getInitialWeekCount(profile, currentDate));
+  const [weekCount, setWeekCount] = useState(useInitialWeekCount());
   const query = useGetProgressQuery({ weekCount, currentDate });
   const { sheet, logWeight, editMeasurement } = useMeasurementSheet(currentDate);
   const { isNarrow, isLargeText } = useLayoutMode();

@@ -1,19 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { FlexNotice } from '@/features/flex';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { Columns } from '@/shared/components/Columns';
 import { ReadError } from '@/shared/components/QueryContent';
 import { useDayQuery } from '@/shared/hooks/useDayQuery';
+import { useDeferredWhileHidden } from '@/shared/hooks/useDeferredWhileHidden';
 import { ROUTES } from '@/shared/routes';
 import { colors, spacing } from '@/shared/theme';
 import { IntakeRing } from './IntakeRing';
 
-export function IntakeCard({ date }) {
+const LogFoodButton = memo(function LogFoodButton() {
   const navigation = useNavigation();
+  return (
+    <Button
+      icon={Plus}
+      label="Log food"
+      accent={colors.calories}
+      onPress={() => navigation.navigate(ROUTES.food)}
+    />
+  );
+});
+
+export function IntakeCard({ date }) {
   const dayQuery = useDayQuery(date);
-  const day = dayQuery.data;
+  const day = useDeferredWhileHidden(dayQuery.data);
   if (dayQuery.isError) {
     return <ReadError query={dayQuery} />;
   }
@@ -25,12 +38,7 @@ export function IntakeCard({ date }) {
         <IntakeRing nutrient="protein" eaten={day?.intake?.proteinG} target={day?.targetProteinG} />
       </Columns>
       {day && <FlexNotice day={day} />}
-      <Button
-        icon={Plus}
-        label="Log food"
-        accent={colors.calories}
-        onPress={() => navigation.navigate(ROUTES.food)}
-      />
+      <LogFoodButton />
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '@/domain/numbers';
 import { Ring } from '@/shared/components/Ring';
@@ -19,7 +20,7 @@ const RING_SIZES = { narrow: 116, regular: 132, largeText: 190 };
 const MAX_TITLE_LENGTH = 5;
 
 /** Shows what is left of `target`. While `target` is undefined, the empty ring holds its place. */
-export function IntakeRing({ nutrient, eaten = 0, target }) {
+export const IntakeRing = memo(function IntakeRing({ nutrient, eaten = 0, target }) {
   const { label, unit, suffix, underText, overText } = NUTRIENTS[nutrient];
   const { isNarrow, isLargeText } = useLayoutMode();
   const compactSize = isNarrow ? RING_SIZES.narrow : RING_SIZES.regular;
@@ -55,7 +56,7 @@ export function IntakeRing({ nutrient, eaten = 0, target }) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center' },
