@@ -25,7 +25,7 @@ export const baseApi = createApi({
  * Adapts `service(context, argument)` to an endpoint's queryFn.
  * A failure becomes `{ userMessage, detail }`; `userMessage` is null for an unexpected error.
  */
-export function createQueryFn(service) {
+function createQueryFn(service) {
   return async (argument, { extra: context }) => {
     try {
       return { data: (await service(context, argument)) ?? null };

@@ -1,22 +1,24 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { colors, spacing } from '@/shared/theme';
 
 const ICON_SIZE = 22;
+// iOS has no accessibility trait for a tab, so VoiceOver would not announce it as a control.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ tabs, selectedIndex, onSelect }) {
   const insets = useSafeAreaInsets();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View role="tablist" testID="tab-bar" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {tabs.map(({ name, title, icon: Icon }, index) => {
         const isSelected = index === selectedIndex;
         const color = isSelected ? colors.text : colors.label;
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={title}
             aria-selected={isSelected}
             onPress={() => onSelect(name)}

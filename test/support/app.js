@@ -72,7 +72,7 @@ export function press(name) {
 }
 
 export function openTab(name) {
-  return sendEvent(screen.getByRole('tab', { name }), 'press');
+  return sendEvent(within(screen.getByTestId('tab-bar')).getByLabelText(name), 'press');
 }
 
 export async function openFromMore(rowName) {

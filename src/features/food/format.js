@@ -2,6 +2,7 @@ import { MEAL_LABELS } from '@/domain/meals';
 import { formatNumber } from '@/domain/numbers';
 import { formatPortion } from '@/domain/servings';
 import { colors } from '@/shared/theme';
+import { joinParts } from '@/shared/format/text';
 
 const MAX_SHORT_NAME_LENGTH = 24;
 
@@ -38,11 +39,9 @@ export function formatGrams(grams) {
 /** "2 × 40 g · 300 kcal · 10 g protein" for a food or an entry with `servings`. */
 export function describePortion(portion, { includesKcal = true } = {}) {
   const proteinG = portion.proteinG * portion.servings;
-  return [
+  return joinParts([
     formatPortion(portion),
     includesKcal && formatKcal(portion.kcal * portion.servings),
     proteinG >= 1 && `${formatGrams(proteinG)}\u00a0protein`,
-  ]
-    .filter(Boolean)
-    .join('\u00a0· ');
+  ]);
 }

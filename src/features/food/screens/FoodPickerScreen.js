@@ -8,6 +8,7 @@ import { SearchField } from '@/shared/components/SearchField';
 import { SegmentedControl } from '@/shared/components/SegmentedControl';
 import { StackHeader } from '@/shared/components/StackHeader';
 import { formatShortDate } from '@/shared/format/dates';
+import { preventLineBreaks } from '@/shared/format/text';
 import { useCurrentDate, useSelectedDate } from '@/shared/hooks/useCalendar';
 import { useLeaveGuard } from '@/shared/hooks/useLeaveGuard';
 import { colors } from '@/shared/theme';
@@ -59,7 +60,8 @@ export function FoodPickerScreen({ navigation, route }) {
     selectTab('new');
   }
 
-  const dateSuffix = date === currentDate ? '' : ` · ${formatShortDate(date, currentDate)}`;
+  const dateSuffix =
+    date === currentDate ? '' : ` · ${preventLineBreaks(formatShortDate(date, currentDate))}`;
   const header = (
     <StackHeader title={`Add to ${formatMeal(meal)}${dateSuffix}`}>
       <IconButton icon={Zap} label="Quick add" onPress={() => setIsQuickAddOpen(true)} />

@@ -3,6 +3,7 @@ import { Image, StyleSheet } from 'react-native';
 import { DisclaimerCard } from '@/features/settings';
 import { Button } from '@/shared/components/Button';
 import { Screen } from '@/shared/components/Screen';
+import { useLayoutMode } from '@/shared/hooks/useLayoutMode';
 import { ROUTES } from '@/shared/routes';
 import { colors, spacing } from '@/shared/theme';
 import logo from '../../../../assets/logo.png';
@@ -10,7 +11,10 @@ import { StepTitle } from './StepTitle';
 
 export function Welcome({ onAccept }) {
   const navigation = useNavigation();
-  const footer = (
+  const { isNarrow, isLargeText } = useLayoutMode();
+  // Where the disclaimer does not fit on the screen, the buttons follow it, so that it is seen first.
+  const hasFixedButtons = !isNarrow && !isLargeText;
+  const buttons = (
     <>
       <Button label="I understand, set up my plan" onPress={onAccept} />
       <Button
@@ -23,13 +27,14 @@ export function Welcome({ onAccept }) {
   );
 
   return (
-    <Screen footer={footer}>
+    <Screen footer={hasFixedButtons && buttons}>
       <Image source={logo} alt="Leeway" style={styles.logo} />
       <StepTitle
         title="Lose fat, build muscle, leave room for life."
         subtitle="Leeway keeps your food, training and progress together. No account, and everything stays on your phone."
       />
       <DisclaimerCard />
+      {!hasFixedButtons && buttons}
     </Screen>
   );
 }
