@@ -1,4 +1,5 @@
 // Builds the table rows that store an imported history.
+import sumBy from 'lodash/sumBy';
 import { createSnapshot } from '@/domain/food';
 import { createFoodKey } from '@/domain/history/foodEntries';
 import { createSearchKey } from '@/domain/names';
@@ -31,10 +32,17 @@ function addCreationTimes(records, getDefaultHour, currentTimestamp) {
   });
 }
 
+/** In random order, every chunk of inserted rows would rewrite most pages of each index on an id. */
+function createSortedIds(createId, count) {
+  return Array.from({ length: count }, () => createId()).sort();
+}
+
 /** Returns `{ exercises, workouts, workoutSets }`. `storedExercises` are `{ id, nameKey }`. */
 export function createTrainingRows(importedWorkouts, { storedExercises, createId, timestamp }) {
   const exerciseIds = new Map(storedExercises.map(({ id, nameKey }) => [nameKey, id]));
   const rows = { exercises: [], workouts: [], workoutSets: [] };
+  const workoutIds = createSortedIds(createId, importedWorkouts.length);
+  const setIds = createSortedIds(createId, sumBy(importedWorkouts, 'sets.length'));
 
   function resolveExerciseId({ name, nameKey }) {
     if (!exerciseIds.has(nameKey)) {
@@ -46,12 +54,12 @@ export function createTrainingRows(importedWorkouts, { storedExercises, createId
 
   for (const workout of addCreationTimes(importedWorkouts, () => DEFAULT_WORKOUT_HOUR, timestamp)) {
     const { date, name, notes, createdAt, sets } = workout;
-    const workoutId = createId();
+    const workoutId = workoutIds[rows.workouts.length];
     rows.workouts.push({ id: workoutId, date, name, status: 'completed', notes, createdAt });
     sets.forEach(({ exercise, reps, weightKg }, position) => {
       const exerciseId = resolveExerciseId(exercise);
       rows.workoutSets.push({
-        id: createId(),
+        id: setIds[rows.workoutSets.length],
         workoutId,
         exerciseId,
         position,
@@ -87,12 +95,14 @@ export function createFoodRows(importedEntries, { storedFoods, createId, timesta
   }
 
   const getMealHour = ({ meal }) => DEFAULT_MEAL_HOURS[meal];
-  const foodEntries = addCreationTimes(importedEntries, getMealHour, timestamp).map((entry) => {
+  const entries = addCreationTimes(importedEntries, getMealHour, timestamp);
+  const entryIds = createSortedIds(createId, entries.length);
+  const foodEntries = entries.map((entry, index) => {
     const { date, meal, position, servings, createdAt } = entry;
     const foodId = resolveFoodId(entry);
     return {
       ...createSnapshot(entry),
-      id: createId(),
+      id: entryIds[index],
       date,
       meal,
       position,

@@ -40,7 +40,8 @@ function convertSetRecordToRow(record, { parents }) {
  * - `noun`, `pluralNoun`: the user's words, for error messages
  * - `uniqueColumns`: each unique column, with the record field that it comes from
  * - `references`: each foreign key, with the name of its collection
- * - `toRow(record, { index, parents })`: `parents` holds the row of each foreign key
+ * - `toRow(record, { index, parents })`: `parents` holds the row of each foreign key.
+ *   `record` is a validated copy, which it may modify.
  */
 export const COLLECTIONS = [
   { name: 'profile', noun: 'profile' },
@@ -64,11 +65,11 @@ export const COLLECTIONS = [
     pluralNoun: 'food entries',
     uniqueColumns: { id: 'id' },
     references: { foodId: 'foods' },
-    toRow: (record, { index, parents }) => ({
-      ...record,
-      position: record.position ?? index,
-      servingLabel: record.servingLabel ?? parents.foodId.servingLabel,
-    }),
+    toRow: (record, { index, parents }) =>
+      Object.assign(record, {
+        position: record.position ?? index,
+        servingLabel: record.servingLabel ?? parents.foodId.servingLabel,
+      }),
   },
   {
     name: 'exercises',

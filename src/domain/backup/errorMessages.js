@@ -78,6 +78,8 @@ function describeRequirement(issue) {
       return TYPE_LABELS[issue.expected] ?? TYPE_LABELS.string;
     case 'invalid_enum_value':
       return `one of ${issue.options.join(', ')}`;
+    case 'invalid_string':
+      return 'readable text';
     case 'too_small':
       return `at least ${formatCompactNumber(issue.minimum)}`;
     case 'too_big':

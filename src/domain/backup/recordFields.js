@@ -15,7 +15,7 @@ export const TIMESTAMP_REQUIREMENT = 'a real date and time, written like 2027-01
 
 const TIMESTAMP_PATTERN = /^.{10}T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 // SQLite does not return a NUL or an unpaired surrogate as it was written.
-const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]/u;
+const STORABLE_TEXT_PATTERN = /^[^\0\ud800-\udfff]*$/u;
 
 /** Returns `text` in UTC with milliseconds, so that timestamps sort as text, or null if invalid. */
 function normalizeTimestamp(text) {
@@ -32,12 +32,7 @@ export const timestampSchema = z.string().transform((text, context) => {
   return timestamp;
 });
 
-const idSchema = z
-  .string()
-  .min(1)
-  .refine((id) => !UNSTORABLE_CHARACTER_PATTERN.test(id), {
-    params: { requirement: 'readable text' },
-  });
+const idSchema = z.string().min(1).regex(STORABLE_TEXT_PATTERN);
 const integerSchema = z.number().int().safe();
 const countSchema = z.number().int().min(0).safe();
 const positiveIntegerSchema = z.number().int().min(1).safe();

@@ -8,7 +8,7 @@ import { RECORD_FIELDS } from './recordFields';
 
 const RECORDS_PER_CHUNK = 500;
 
-/** Neighbouring records repeat most values, so `cache` maps each valid value to its result. */
+/** Neighbouring records repeat most values, so `cache` maps each value to its result. */
 function createFieldParsers(collection) {
   return Object.entries(RECORD_FIELDS[collection.name]).map(([fieldName, schema]) => ({
     fieldName,
@@ -19,14 +19,15 @@ function createFieldParsers(collection) {
 
 function parseField(location, { fieldName, schema, cache }) {
   const value = location.record[fieldName];
-  if (!cache.has(value)) {
-    const { data, error } = schema.safeParse(value);
-    if (error) {
-      throw createRecordError(location, fieldName, describeIssue(error.issues[0], value));
-    }
-    cache.set(value, data);
+  let result = cache.get(value);
+  if (!result) {
+    result = schema.safeParse(value);
+    cache.set(value, result);
   }
-  return cache.get(value);
+  if (!result.success) {
+    throw createRecordError(location, fieldName, describeIssue(result.error.issues[0], value));
+  }
+  return result.data;
 }
 
 function parseRecord(location, fieldParsers) {

@@ -1,4 +1,8 @@
 // Limits are literals because a migration must not change when the domain's constants do.
+//
+// The two largest tables have a unique index on `id` instead of a primary key, because an import
+// can drop a declared index. Maintaining one on random ids rewrites most of it for every chunk.
+// `meal` is checked with OR, because a CHECK builds a temporary table per row for a longer IN list.
 export const INITIAL_SCHEMA = `
 CREATE TABLE profile (
   id TEXT PRIMARY KEY NOT NULL,
@@ -45,9 +49,10 @@ CREATE INDEX foodsByLastUse ON foods (lastUsedAt) WHERE deletedAt IS NULL;
 CREATE INDEX foodsBySaved ON foods (saved, searchKey) WHERE deletedAt IS NULL;
 
 CREATE TABLE foodEntries (
-  id TEXT PRIMARY KEY NOT NULL,
+  id TEXT NOT NULL,
   date TEXT NOT NULL,
-  meal TEXT NOT NULL CHECK (meal IN ('breakfast', 'lunch', 'dinner', 'snacks')),
+  meal TEXT NOT NULL
+    CHECK (meal IN ('breakfast', 'lunch') OR meal IN ('dinner', 'snacks')),
   position INTEGER NOT NULL,
   foodId TEXT NOT NULL REFERENCES foods (id),
   servings REAL NOT NULL CHECK (servings BETWEEN 0.1 AND 20),
@@ -59,6 +64,7 @@ CREATE TABLE foodEntries (
   fatG REAL NOT NULL CHECK (fatG BETWEEN 0 AND 500),
   createdAt TEXT NOT NULL
 );
+CREATE UNIQUE INDEX foodEntriesById ON foodEntries (id);
 CREATE INDEX foodEntriesByDate ON foodEntries (date, position);
 CREATE INDEX foodEntriesByFood ON foodEntries (foodId, createdAt);
 
@@ -81,7 +87,7 @@ CREATE INDEX workoutsByDate ON workouts (date, createdAt, id);
 CREATE INDEX workoutsByStatus ON workouts (status, date, createdAt, id);
 
 CREATE TABLE workoutSets (
-  id TEXT PRIMARY KEY NOT NULL,
+  id TEXT NOT NULL,
   workoutId TEXT NOT NULL REFERENCES workouts (id) ON DELETE CASCADE,
   exerciseId TEXT NOT NULL REFERENCES exercises (id),
   position INTEGER NOT NULL,
@@ -89,6 +95,7 @@ CREATE TABLE workoutSets (
   weightKg REAL CHECK (weightKg BETWEEN 0 AND 500),
   completed INTEGER NOT NULL CHECK (completed IN (0, 1))
 );
+CREATE UNIQUE INDEX workoutSetsById ON workoutSets (id);
 CREATE INDEX workoutSetsByWorkout ON workoutSets (workoutId, position);
 CREATE INDEX workoutSetsByExercise ON workoutSets (exerciseId, workoutId, weightKg, reps);
 
