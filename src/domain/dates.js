@@ -14,8 +14,15 @@ export function toDayNumber(date) {
   return Date.parse(date) / MILLISECONDS_PER_DAY;
 }
 
+function padDigits(value, digitCount) {
+  return String(value).padStart(digitCount, '0');
+}
+
+// toISOString also formats the time, which makes it several times slower.
 export function fromDayNumber(dayNumber) {
-  return new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+  const date = new Date(dayNumber * MILLISECONDS_PER_DAY);
+  const year = padDigits(date.getUTCFullYear(), 4);
+  return `${year}-${padDigits(date.getUTCMonth() + 1, 2)}-${padDigits(date.getUTCDate(), 2)}`;
 }
 
 export function toDateTime(date) {
