@@ -24,11 +24,10 @@ function createIdSequence() {
 }
 
 /**
- * Returns the first argument of every service, over a migrated, empty, in-memory database.
+ * Returns the first argument of every service, over `connection`, which it migrates.
  * `connection` is exposed for its test controls. See createFakeClock for `clockOptions`.
  */
-export async function createEmptyContext(clockOptions) {
-  const connection = await openSqliteConnection();
+export async function createServiceContext(connection, clockOptions) {
   const database = createDatabase(async () => connection);
   await database.initialize();
   return {
@@ -38,6 +37,11 @@ export async function createEmptyContext(clockOptions) {
     createId: createIdSequence(),
     files: createFakeFiles(),
   };
+}
+
+/** Returns a context over an empty, in-memory database. */
+export async function createEmptyContext(clockOptions) {
+  return createServiceContext(await openSqliteConnection(), clockOptions);
 }
 
 /** Returns a context after onboarding with DEFAULT_ANSWERS, overridden by `answers`. */

@@ -11,20 +11,27 @@ function coerceParameter(value) {
  * Returns real SQLite (sql.js) behind the part of expo-sqlite's async interface that the app uses.
  * Foreign keys start off, as on a device. Parameters are positional.
  *
+ * `fileBytes`, a result of exportFile, is the initial content. `logsParameters: false` keeps
+ * `statementLog` from retaining the bound values of a large import.
+ *
  * Test controls:
  * - `statementLog`: `{ sql, parameters, rowCount }` for every statement run so far
  * - `beforeStatement`: set it to `async (sql) => {}` to delay a statement, or throw to fail it
  * - `exportFile()`: the bytes of the database file
  */
-export async function openSqliteConnection() {
+export async function openSqliteConnection({ fileBytes, logsParameters = true } = {}) {
   sqlJsPromise ??= initSqlJs();
   const { Database } = await sqlJsPromise;
-  const sqlite = new Database();
+  const sqlite = new Database(fileBytes);
 
   async function runStatement(sql, parameters, execute) {
     await connection.beforeStatement?.(sql);
     const rows = execute();
-    connection.statementLog.push({ sql, parameters, rowCount: rows.length });
+    connection.statementLog.push({
+      sql,
+      parameters: logsParameters ? parameters : null,
+      rowCount: rows.length,
+    });
     return rows;
   }
 
