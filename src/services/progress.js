@@ -19,7 +19,7 @@ import {
   listMeasurementsInRange,
 } from '@/storage/repositories/measurements';
 import { findProfile } from '@/storage/repositories/profile';
-import { listCompletedSetsInRange } from '@/storage/repositories/workoutSets';
+import { listHeaviestSetsInRange } from '@/storage/repositories/workoutSets';
 import { readCurrentWeightKg } from './targets';
 
 const RECENT_MEASUREMENT_COUNT = 4;
@@ -43,7 +43,7 @@ function createSeries(measurements, fieldName, { startDate, endDate }) {
 async function readStrength(connection, { startDate, endDate, dayCount }) {
   const windowDays = getStrengthWindowDays(dayCount);
   const readWindow = (date) =>
-    listCompletedSetsInRange(connection, date, addDays(date, windowDays - 1));
+    listHeaviestSetsInRange(connection, date, addDays(date, windowDays - 1));
   const startSets = await readWindow(startDate);
   const endSets = await readWindow(addDays(endDate, 1 - windowDays));
   return { windowDays, change: measureStrengthChange(startSets, endSets) };

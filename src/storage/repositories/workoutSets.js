@@ -40,6 +40,16 @@ export function listCompletedSetsInRange(connection, startDate, endDate) {
   );
 }
 
+/** Returns the heaviest set for each exercise and number of reps in the range's completed workouts. */
+export function listHeaviestSetsInRange(connection, startDate, endDate) {
+  return connection.getAllAsync(
+    `SELECT exerciseId, max(weightKg) AS weightKg, reps
+     FROM workouts JOIN workoutSets ON workoutId = workouts.id
+     WHERE status = 'completed' AND date BETWEEN ? AND ? GROUP BY reps, exerciseId`,
+    [startDate, endDate],
+  );
+}
+
 /**
  * Returns the only sets of an exercise that can hold a best in the completed workouts before
  * `beforeKey`: for each number of reps, the heaviest set and any set without weight.
