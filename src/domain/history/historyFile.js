@@ -1,4 +1,5 @@
 // The first step of an import: recognise the file, and find what it leaves open.
+import uniqBy from 'lodash/uniqBy';
 import { UserFacingError } from '../errors';
 import { formatNumber } from '../numbers';
 import { shortenText } from './shortenText';
@@ -64,11 +65,11 @@ function findDateOrder(rows, timestamps) {
  */
 export function readHistoryFile(text) {
   const { layout, rows, skippedRows } = readTable(text);
-  const dateTexts = [...new Set(rows.map((row) => row.date))];
-  const timestamps = new Map(dateTexts.map((dateText) => [dateText, parseTimestamp(dateText)]));
-  checkDates(rows, timestamps);
+  const distinctDateRows = uniqBy(rows, 'date');
+  const timestamps = new Map(distinctDateRows.map(({ date }) => [date, parseTimestamp(date)]));
+  checkDates(distinctDateRows, timestamps);
 
-  const { dateOrder, ambiguousRow } = findDateOrder(rows, timestamps);
+  const { dateOrder, ambiguousRow } = findDateOrder(distinctDateRows, timestamps);
   const unitlessRow = rows.find(
     (row) => row.weight?.value > 0 && !row.weight.unit && hasReadableDate(row, timestamps),
   );
