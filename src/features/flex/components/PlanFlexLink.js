@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { LinkCard } from '@/shared/components/LinkCard';
 import { formatRelativeDate } from '@/shared/format/dates';
+import { joinParts, preventLineBreaks } from '@/shared/format/text';
 import { useCurrentDate } from '@/shared/hooks/useCalendar';
 import { ROUTES } from '@/shared/routes';
 import { colors } from '@/shared/theme';
@@ -18,7 +19,10 @@ export function PlanFlexLink() {
   const [nextEvent] = events;
   const shortfall = events.map(describeShortfall).find(Boolean);
   const summary = nextEvent
-    ? `${nextEvent.name} · ${formatRelativeDate(nextEvent.date, currentDate)}`
+    ? joinParts([
+        nextEvent.name,
+        preventLineBreaks(formatRelativeDate(nextEvent.date, currentDate)),
+      ])
     : 'Make room for a meal out';
   const subtitle = shortfall ?? summary;
 

@@ -7,19 +7,20 @@ import { Text } from '@/shared/components/Text';
 import { formatShortDate } from '@/shared/format/dates';
 import { formatMeasure } from '@/shared/format/measures';
 import { useCurrentDate } from '@/shared/hooks/useCalendar';
+import { useLayoutMode } from '@/shared/hooks/useLayoutMode';
 import { useUnits } from '@/shared/hooks/useProfile';
 import { colors, spacing } from '@/shared/theme';
 import { useMeasurementSheet } from '../hooks/useMeasurementSheet';
 import { describeTrend, NO_TREND_MESSAGE } from '../trendText';
 
 // Non-breaking spaces keep the height of the lines while the trend loads.
-const LOADING_LINES = { label: 'Weight trend', headline: '\u00a0', caption: '\u00a0' };
+const LOADING_LINES = { label: 'Weight', headline: '\u00a0', caption: '\u00a0' };
 
-function createLines(summary, { date, currentDate, units }) {
+function createLines(summary, { date, currentDate, units, isNarrow }) {
   const { trend, latestReading, missingReadingCount } = summary;
   if (trend) {
     return {
-      label: 'Weight trend',
+      label: isNarrow ? 'Trend' : 'Weight trend',
       headline: formatMeasure(trend.value, 'weight', units),
       caption: describeTrend(summary, { date, currentDate, units, dimension: 'weight' }),
     };
@@ -36,11 +37,12 @@ function createLines(summary, { date, currentDate, units }) {
 export function WeightTrendCard({ date: selectedDate }) {
   const currentDate = useCurrentDate();
   const units = useUnits();
+  const { isNarrow } = useLayoutMode();
   const date = selectedDate < currentDate ? selectedDate : currentDate;
   const query = useGetWeightTrendQuery({ date });
   const { sheet, logWeight } = useMeasurementSheet(date);
   const { label, headline, caption } = query.currentData
-    ? createLines(query.currentData, { date, currentDate, units })
+    ? createLines(query.currentData, { date, currentDate, units, isNarrow })
     : LOADING_LINES;
 
   return (
