@@ -16,7 +16,7 @@ import {
 } from '@/storage/repositories/weeklyReviews';
 import { calculateReviews, storeReviews } from './reviewFigures';
 
-const PAGE_SIZE = 8;
+const PAGE_SIZE = 12;
 
 /** Returns the week of onboarding, or of an earlier stored review. Null without a profile. */
 async function readFirstWeekStart(connection) {
