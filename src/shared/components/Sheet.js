@@ -38,7 +38,11 @@ export function Sheet({ ref, onClose, initialFocusRef, ...panelProps }) {
   }, [dispatch]);
 
   // Stable, because the library's drag gesture keeps the callback from its first render.
-  const handleDismissed = useCallback(() => onCloseRef.current(), []);
+  const handleDismissed = useCallback(() => {
+    onCloseRef.current();
+    // Resolving before the unmount lets the caller's navigation share its render.
+    resolveDismissRef.current?.();
+  }, []);
 
   const dismiss = useCallback(
     ({ isAnimated = true } = {}) =>

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 
 /**
@@ -7,5 +7,5 @@ import { useDeferredValue } from 'react';
  */
 export function useDeferredWhileHidden(value) {
   const deferredValue = useDeferredValue(value);
-  return useNavigation().isFocused() ? value : deferredValue;
+  return useIsFocused() ? value : deferredValue;
 }
