@@ -1,5 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { memo, useDeferredValue, useRef } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { formatNumber } from '@/domain/numbers';
@@ -25,28 +25,11 @@ export const EntryRow = memo(function EntryRow({ entry, onPress, onDelete }) {
   const swipeableRef = useRef(null);
   // The row moves with the pointer, so the end of a swipe can also arrive as a press.
   const isSwipedRef = useRef(false);
-  // The gesture costs several times more to mount than the row, so it follows the first frame.
-  const isSwipeable = useDeferredValue(true, false);
 
   async function deleteEntry() {
     if (!(await onDelete(entry))) {
       swipeableRef.current?.close();
     }
-  }
-
-  const row = (
-    <ListRow
-      title={entry.name}
-      subtitle={describePortion(entry, { includesKcal: false })}
-      value={formatNumber(entry.kcal * entry.servings)}
-      aria-label={`${entry.name}, ${describePortion(entry)}`}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={deleteEntry}
-      onPress={() => !isSwipedRef.current && onPress(entry)}
-    />
-  );
-  if (!isSwipeable) {
-    return row;
   }
 
   return (
@@ -61,7 +44,15 @@ export const EntryRow = memo(function EntryRow({ entry, onPress, onDelete }) {
       onSwipeableWillOpen={deleteEntry}
       childrenContainerStyle={styles.row}
     >
-      {row}
+      <ListRow
+        title={entry.name}
+        subtitle={describePortion(entry, { includesKcal: false })}
+        value={formatNumber(entry.kcal * entry.servings)}
+        aria-label={`${entry.name}, ${describePortion(entry)}`}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={deleteEntry}
+        onPress={() => !isSwipedRef.current && onPress(entry)}
+      />
     </ReanimatedSwipeable>
   );
 });
