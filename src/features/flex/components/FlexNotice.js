@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatSignedNumber } from '@/domain/numbers';
 import { Notice } from '@/shared/components/Notice';
@@ -17,10 +18,10 @@ function describeAdjustment({ eventId, name, eventDate, kcal }) {
   };
 }
 
-/** Says why the target of `day` differs from its base target, and opens the planner. */
-export function FlexNotice({ day }) {
+/** Lists a day's Flex `adjustments` with their reasons, and opens the planner. */
+export const FlexNotice = memo(function FlexNotice({ adjustments }) {
   const navigation = useNavigation();
-  const lines = day.flexAdjustments.map(describeAdjustment);
+  const lines = adjustments.map(describeAdjustment);
   if (lines.length === 0) {
     return null;
   }
@@ -42,7 +43,7 @@ export function FlexNotice({ day }) {
       ))}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   lines: { gap: spacing.xs, justifyContent: 'center', minHeight: sizes.touchTarget },

@@ -69,7 +69,7 @@ export const DayTotalsCard = memo(function DayTotalsCard({ day, entries }) {
           <NutrientTotal label="Fat" unit="g" color={colors.fat} value={totals.fatG} />
         </View>
       </View>
-      <FlexNotice day={day} />
+      <FlexNotice adjustments={day.flexAdjustments} />
     </Card>
   );
 });

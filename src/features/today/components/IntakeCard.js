@@ -37,7 +37,7 @@ export function IntakeCard({ date }) {
         <IntakeRing nutrient="calories" eaten={day?.intake?.kcal} target={day?.targetKcal} />
         <IntakeRing nutrient="protein" eaten={day?.intake?.proteinG} target={day?.targetProteinG} />
       </Columns>
-      {day && <FlexNotice day={day} />}
+      {day && <FlexNotice adjustments={day.flexAdjustments} />}
       <LogFoodButton />
     </Card>
   );
