@@ -47,6 +47,7 @@ test('a beginner with imperial units and weekly weigh-ins sees a month of progre
   await fillNewFood({ Name: 'Meal prep', Calories: '2,200', Protein: '150' });
   await press('Continue');
   await press('Add to lunch');
+  await press(/^Done/);
   await openTab('Training');
   await press('New workout');
   await addExercise('Squat');

@@ -1,7 +1,7 @@
 import { getWeekDays } from '@/services/days';
 import { baseApi, defineRead, TAGS } from './baseApi';
 
-export const daysApi = baseApi.injectEndpoints({
+export const { useGetWeekDaysQuery } = baseApi.injectEndpoints({
   endpoints: (builder) => ({
     getWeekDays: defineRead(builder, getWeekDays, [
       TAGS.foodEntries,
@@ -10,5 +10,3 @@ export const daysApi = baseApi.injectEndpoints({
     ]),
   }),
 });
-
-export const { useGetWeekDaysQuery } = daysApi;

@@ -1,11 +1,11 @@
-// Every service that logs food returns the new rows as `entries`, and all of their date's rows as
-// `dayEntries`.
+// Every service that logs food returns the new rows as `entries`.
 import { addDays } from '@/domain/dates';
 import { parseInput, UserFacingError } from '@/domain/errors';
 import { createSnapshot, foodSchema, portionSchema, QUICK_ADD_NAME } from '@/domain/food';
 import { MEALS } from '@/domain/meals';
 import {
   deleteEntriesById,
+  getNextEntryPosition,
   insertEntries,
   listCopyableEntries,
   listEntriesOnDate,
@@ -22,8 +22,7 @@ function refreshLastUse(transaction, entries) {
 
 /** Adds `items`, each a snapshot with `foodId`, `meal` and `servings`, after the entries on `date`. */
 async function appendEntries(transaction, { clock, createId }, date, items) {
-  const earlierEntries = await listEntriesOnDate(transaction, date);
-  const firstPosition = (earlierEntries.at(-1)?.position ?? -1) + 1;
+  const firstPosition = await getNextEntryPosition(transaction, date);
   const createdAt = clock.getCurrentTimestamp();
   const entries = items.map((item, index) => ({
     ...createSnapshot(item),
@@ -35,7 +34,7 @@ async function appendEntries(transaction, { clock, createId }, date, items) {
   }));
   await insertEntries(transaction, entries);
   await refreshLastUse(transaction, entries);
-  return { entries, dayEntries: [...earlierEntries, ...entries] };
+  return { entries };
 }
 
 async function appendFood(transaction, context, foodId, { date, meal, servings }) {

@@ -11,6 +11,7 @@ test('two servings of a new food count on Today, and the food is first in Recent
   await press('Continue');
   await enterText('Number of servings', '2');
   await press('Add to breakfast');
+  await press(/^Done/);
 
   await openTab('Today');
   expect(screen.getByLabelText(/^Calories: 300 of 2,210 kcal/)).toBeOnTheScreen();

@@ -20,6 +20,7 @@ test('editing a saved food changes new entries and keeps earlier ones', async ()
   await press(/^Oats,/);
   await enterText('Number of servings', '1');
   await press('Add to lunch');
+  await press(/^Done/);
   expect(listRowLabels()).toEqual([
     'Oats, 2 × 40 g · 300 kcal · 10 g protein',
     'Oats, 40 g · 160 kcal · 5 g protein',

@@ -26,6 +26,7 @@ test('every tab works without a network, and makes no request', async () => {
   await fillNewFood({ Name: 'Lentil soup', Calories: '320' });
   await press('Continue');
   await press('Add to lunch');
+  await press(/^Done/);
   expect(screen.getByLabelText(/^Lentil soup,/)).toBeOnTheScreen();
 
   await openTab('Training');

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceTime,
+  delayWrites,
   enterText,
   getControl,
   launchApp,
@@ -90,6 +91,27 @@ describe('usual foods', () => {
     await press('Undo');
 
     expect(await readEntries()).toEqual([]);
+  });
+
+  test('the rings count the food before its write finishes', async () => {
+    await seedUsualLunch();
+    await launchApp(context);
+    delayWrites(500);
+
+    await press(/^Add Oats to lunch/);
+
+    expect(screen.getByLabelText(/^Calories: 300 of/)).toBeOnTheScreen();
+  });
+
+  test('a failed write takes the food out of the rings again', async () => {
+    await seedUsualLunch();
+    await launchApp(context);
+    failStatements(context, WRITE_STATEMENT_PATTERN);
+
+    await press(/^Add Oats to lunch/);
+
+    expect(screen.getByText(/^That didn’t save/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Calories: 0 of/)).toBeOnTheScreen();
   });
 
   test('a tap logs to the selected date', async () => {

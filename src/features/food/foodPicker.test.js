@@ -58,10 +58,28 @@ describe('on first use', () => {
     await press('Continue');
     await press('Add to lunch');
 
-    await press('Add to dinner');
     await press('Saved');
 
     expect(listRowLabels()).toEqual(['Skyr, 1 serving · 90 kcal']);
+  });
+
+  test('a new food is marked as added in Recent', async () => {
+    await fillNewFood({ Name: 'Skyr', Calories: '90' });
+    await press('Continue');
+
+    await press('Add to lunch');
+
+    expect(getControl('Remove Skyr')).toBeOnTheScreen();
+  });
+
+  test('the New form is blank again after its food is added', async () => {
+    await fillNewFood({ Name: 'Skyr', Calories: '90' });
+    await press('Continue');
+    await press('Add to lunch');
+
+    await press('New');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
   });
 
   test('the New form shows an error for each invalid field', async () => {
@@ -142,6 +160,14 @@ describe('with recent foods', () => {
     expect(getControl('Add Oats')).toBeOnTheScreen();
   });
 
+  test('a food added from a search is counted on the Done button', async () => {
+    await enterText('Search your foods', 'app');
+
+    await press('Add Apple');
+
+    expect(getControl('Done · 1 added · 95 kcal')).toBeOnTheScreen();
+  });
+
   test('search covers foods outside the open tab, ignoring case and accents', async () => {
     await press('Saved');
 
@@ -189,6 +215,25 @@ describe('with recent foods', () => {
   describe('in the servings sheet', () => {
     beforeEach(() => press(/^Oats,/));
 
+    test('adding returns to the list, which shows the added amount', async () => {
+      await enterText('Number of servings', '3');
+
+      await press('Add to lunch');
+
+      expect(listRowLabels()).toEqual([APPLE_LABEL, 'Oats, 3 × 40 g · 450 kcal · 15 g protein']);
+      expect(getControl('Done · 1 added · 450 kcal')).toBeOnTheScreen();
+    });
+
+    test('the check mark removes every added entry of the food', async () => {
+      await press('Add to lunch');
+      await press(/^Oats,/);
+      await press('Add to lunch');
+
+      await press('Remove Oats');
+
+      expect(await readNewEntries()).toEqual([]);
+    });
+
     test('the remembered servings convert to grams', async () => {
       expect(screen.getByLabelText('Number of servings')).toHaveDisplayValue('2');
 
@@ -204,6 +249,7 @@ describe('with recent foods', () => {
       await press('Add to lunch');
 
       expect(await readNewEntries()).toMatchObject([{ servings: 1.625 }]);
+      await press(/^Done/);
       await press('Add to dinner');
       await press(/^Oats, 65 g/);
       expect(screen.getByLabelText('Number of grams')).toHaveDisplayValue('65');
@@ -278,7 +324,6 @@ describe('with recent foods', () => {
       await waitForIdle();
       expect(await readNewEntries()).toHaveLength(1);
 
-      await press('Add to lunch');
       await press(/^Oats,/);
       await press('Add to lunch');
       await advanceTime(1000);

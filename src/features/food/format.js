@@ -1,5 +1,5 @@
 import { MEAL_LABELS } from '@/domain/meals';
-import { formatNumber } from '@/domain/numbers';
+import { formatCount, formatNumber } from '@/domain/numbers';
 import { formatPortion } from '@/domain/servings';
 import { colors } from '@/shared/theme';
 import { joinParts } from '@/shared/format/text';
@@ -25,6 +25,13 @@ export function truncateName(name) {
   }
   const start = characters.slice(0, MAX_SHORT_NAME_LENGTH - 1).join('');
   return `${start.trimEnd()}…`;
+}
+
+/** "Added Oats to lunch", "Added 3 foods to lunch" */
+export function describeAddedEntries(entries) {
+  const subject =
+    entries.length === 1 ? truncateName(entries[0].name) : formatCount(entries.length, 'food');
+  return `Added ${subject} to ${formatMeal(entries[0].meal)}`;
 }
 
 // The no-break space keeps a figure and its unit on one line.

@@ -49,6 +49,7 @@ async function logSundayDinner() {
   await fillNewFood({ Name: 'Roast', Calories: '900' });
   await press('Continue');
   await press('Add to dinner');
+  await press(/^Done/);
   await openTab('Today');
 }
 

@@ -15,6 +15,14 @@ export function listEntriesOnDate(connection, date) {
   );
 }
 
+export async function getNextEntryPosition(connection, date) {
+  const { position } = await connection.getFirstAsync(
+    'SELECT coalesce(max(position) + 1, 0) AS position FROM foodEntries WHERE date = ?',
+    [date],
+  );
+  return position;
+}
+
 export function listCopyableEntries(connection, date, meals) {
   return connection.getAllAsync(
     `${COPYABLE_ENTRIES} AND meal IN (SELECT value FROM json_each(?)) ORDER BY position, createdAt`,

@@ -28,7 +28,7 @@ export function listUsualFoods(connection, { date, typicalMeal, currentDate, cur
        ) AS portionRank
        FROM scoredEntries GROUP BY foodId, meal, servings
      )
-     SELECT foods.id, name, servingLabel, kcal, meal, servings
+     SELECT foods.id, name, servingLabel, kcal, proteinG, meal, servings
      FROM scoredFoods JOIN rankedPortions USING (foodId) CROSS JOIN foods ON foods.id = foodId
      WHERE portionRank = 1 AND deletedAt IS NULL
      ORDER BY score DESC, searchKey LIMIT ?`,

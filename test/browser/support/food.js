@@ -25,6 +25,7 @@ export async function logNewFood(page, textsByLabel) {
   await createFood(page, textsByLabel);
   await enterText(page, 'Number of servings', '2');
   await press(page, 'Add to lunch');
+  await press(page, /^Done/);
   await page.getByRole('button', { name: 'Copy lunch' }).waitFor();
 }
 

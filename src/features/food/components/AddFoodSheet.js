@@ -1,19 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { foodEntriesApi } from '@/api/foodEntries';
 import { useSetFoodSavedMutation } from '@/api/foods';
 import { Button } from '@/shared/components/Button';
 import { SwitchRow } from '@/shared/components/SwitchRow';
-import { useUntrackedWrite } from '@/shared/hooks/useUntrackedWrite';
 import { ROUTES } from '@/shared/routes';
 import { colors, spacing } from '@/shared/theme';
 import { formatMeal } from '../format';
-import { useConfirmLogged } from '../hooks/useConfirmLogged';
 import { ServingsSheet } from './ServingsSheet';
 
-function StoredFoodActions({ food, dismissSheet }) {
+function StoredFoodActions({ food, sheetRef }) {
   const navigation = useNavigation();
   const [setFoodSaved] = useSetFoodSavedMutation();
   const [isSaved, setIsSaved] = useState(Boolean(food.saved));
@@ -26,7 +23,7 @@ function StoredFoodActions({ food, dismissSheet }) {
   }
 
   async function openEditor() {
-    await dismissSheet();
+    await sheetRef.current.dismiss({ isAnimated: false });
     navigation.navigate(ROUTES.foodEditor, { food: { ...food, saved: isSaved } });
   }
 
@@ -52,25 +49,23 @@ function StoredFoodActions({ food, dismissSheet }) {
 }
 
 /**
- * Logs `food`: a stored one, or the New form's values, which have no `id` and are stored together
- * with the entry. `onAdded` runs after the sheet has closed.
+ * Asks for the servings of `food`: a stored one, or the New form's values, which have no `id`.
+ * It closes if `onAdd(food, servings)` resolves with true, and `onAdded` then runs beneath it.
  */
-export function AddFoodSheet({ food, date, meal, onAdded, onClose }) {
+export const AddFoodSheet = memo(function AddFoodSheet({
+  food,
+  date,
+  meal,
+  onAdd,
+  onAdded,
+  onClose,
+}) {
   const sheetRef = useRef(null);
-  const logFood = useUntrackedWrite(foodEntriesApi.endpoints.logFood);
-  const logNewFood = useUntrackedWrite(foodEntriesApi.endpoints.logNewFood);
-  const confirmLogged = useConfirmLogged();
-  const dismissSheet = () => sheetRef.current?.dismiss({ isAnimated: false });
 
   async function addFood(servings) {
-    const portion = { date, meal, servings };
-    const { data } = await (food.id
-      ? logFood({ foodId: food.id, ...portion })
-      : logNewFood({ food, ...portion }));
-    if (data) {
-      confirmLogged(data.entries);
-      await dismissSheet();
-      onAdded();
+    if (await onAdd(food, servings)) {
+      onAdded?.();
+      await sheetRef.current?.dismiss();
     }
   }
 
@@ -83,10 +78,10 @@ export function AddFoodSheet({ food, date, meal, onAdded, onClose }) {
       onSubmit={addFood}
       onClose={onClose}
     >
-      {food.id && <StoredFoodActions food={food} dismissSheet={dismissSheet} />}
+      {food.id && <StoredFoodActions food={food} sheetRef={sheetRef} />}
     </ServingsSheet>
   );
-}
+});
 
 const styles = StyleSheet.create({
   actions: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Zap from 'lucide-react-native/icons/zap';
+import { use } from 'react';
 import { StyleSheet } from 'react-native';
 import { MAX_SEARCH_RESULT_COUNT, sumNutrients } from '@/domain/food';
 import { Button } from '@/shared/components/Button';
@@ -8,12 +9,26 @@ import { ListScreen } from '@/shared/components/ListScreen';
 import { Text } from '@/shared/components/Text';
 import { colors, spacing } from '@/shared/theme';
 import { formatKcal } from '../format';
+import { AddedEntriesContext } from '../hooks/useAddedEntries';
 import { usePickerFoods } from '../hooks/usePickerFoods';
 import { FoodListEmptyState } from './FoodListEmptyState';
 import { PickerFoodRow } from './PickerFoodRow';
 
-function DoneButton({ addedEntries }) {
+function FooterButton({ onPressQuickAdd }) {
   const navigation = useNavigation();
+  const addedEntries = use(AddedEntriesContext);
+  if (addedEntries.length === 0) {
+    return (
+      <Button
+        variant="neutral"
+        size="large"
+        icon={Zap}
+        accent={colors.calories}
+        label="Quick add calories"
+        onPress={onPressQuickAdd}
+      />
+    );
+  }
   const { kcal } = sumNutrients(addedEntries);
   return (
     <Button
@@ -49,29 +64,21 @@ export function PickerList({
   controls,
   source,
   searchText,
-  addedEntries,
-  onToggleFood,
+  onAddFood,
+  onRemoveEntries,
   onPressFood,
   onPressCreate,
   onPressQuickAdd,
 }) {
   const { query, foods } = usePickerFoods(source, searchText);
   const isSearching = source === 'search';
-  const quickAddButton = !isSearching && (
-    <Button
-      variant="neutral"
-      size="large"
-      icon={Zap}
-      accent={colors.calories}
-      label="Quick add calories"
-      onPress={onPressQuickAdd}
-    />
-  );
+  // Only a search reads the context here, because each change to it then renders the whole list.
+  const hasFooter = !isSearching || use(AddedEntriesContext).length > 0;
 
   return (
     <ListScreen
       header={header}
-      footer={addedEntries.length > 0 ? <DoneButton addedEntries={addedEntries} /> : quickAddButton}
+      footer={hasFooter && <FooterButton onPressQuickAdd={onPressQuickAdd} />}
       listHeader={controls}
       query={query}
       items={foods}
@@ -79,11 +86,11 @@ export function PickerList({
       renderItem={({ item: food, index }) => (
         <PickerFoodRow
           food={food}
-          addedEntry={addedEntries.find((entry) => entry.foodId === food.id)}
           isFirst={index === 0}
           isLast={index === foods.length - 1}
           onPress={onPressFood}
-          onToggle={onToggleFood}
+          onAdd={onAddFood}
+          onRemove={onRemoveEntries}
         />
       )}
       ListFooterComponent={

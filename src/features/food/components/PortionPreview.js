@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sumNutrients } from '@/domain/food';
 import { formatNumber } from '@/domain/numbers';
@@ -24,6 +25,16 @@ function describeRemainder(day, change, dayText) {
   return `Leaves ${formatKcal(kcalLeft)}${proteinText} ${dayText}`;
 }
 
+/** Returns `date`'s day as first loaded. A later one would count the portion twice while the sheet closes. */
+function useInitialDay(date) {
+  const day = useDayQuery(date).data;
+  const [initialDay, setInitialDay] = useState(day);
+  if (day && initialDay?.date !== date) {
+    setInitialDay(day);
+  }
+  return initialDay;
+}
+
 /**
  * The nutrients in `servings` of `food` (null while invalid), and what they leave of the targets
  * on `date`. `loggedServings` are already part of that day's intake.
@@ -31,7 +42,7 @@ function describeRemainder(day, change, dayText) {
 export function PortionPreview({ food, servings, loggedServings, date }) {
   const { isLargeText } = useLayoutMode();
   const currentDate = useCurrentDate();
-  const day = useDayQuery(date).data;
+  const day = useInitialDay(date);
   const isValid = servings !== null;
   const totals = sumNutrients([{ ...food, servings }]);
   const change = sumNutrients([{ ...food, servings: servings - loggedServings }]);

@@ -3,30 +3,19 @@ import Plus from 'lucide-react-native/icons/plus';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectQueryContent } from '@/api/baseApi';
-import { foodEntriesApi } from '@/api/foodEntries';
 import { useGetUsualFoodsQuery } from '@/api/foods';
 import { formatPortion } from '@/domain/servings';
 import { Button } from '@/shared/components/Button';
 import { Text } from '@/shared/components/Text';
 import { useCurrentDate } from '@/shared/hooks/useCalendar';
 import { useLayoutMode } from '@/shared/hooks/useLayoutMode';
-import { useUntrackedWrite } from '@/shared/hooks/useUntrackedWrite';
 import { selectCurrentHour } from '@/shared/state/calendarSlice';
 import { colors, radii, sizes, spacing, surfaces } from '@/shared/theme';
 import { formatMeal, truncateName } from '../format';
-import { useConfirmLogged } from '../hooks/useConfirmLogged';
+import { useLogUsualFood } from '../hooks/useLogUsualFood';
 
 function UsualFoodButtons({ foods, date }) {
-  const logFood = useUntrackedWrite(foodEntriesApi.endpoints.logFood);
-  const confirmLogged = useConfirmLogged();
-
-  async function logUsualFood({ id, meal, servings }) {
-    const { data } = await logFood({ foodId: id, date, meal, servings });
-    if (data) {
-      confirmLogged(data.entries);
-    }
-  }
-
+  const logUsualFood = useLogUsualFood(date);
   return (
     <ScrollView
       horizontal

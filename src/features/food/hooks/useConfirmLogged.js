@@ -1,20 +1,13 @@
-import { formatCount } from '@/domain/numbers';
 import { usePlatform } from '@/shared/hooks/usePlatform';
 import { useToast } from '@/shared/hooks/useToast';
-import { formatMeal, truncateName } from '../format';
-
-function describeEntries(entries) {
-  const subject =
-    entries.length === 1 ? truncateName(entries[0].name) : formatCount(entries.length, 'food');
-  return `Added ${subject} to ${formatMeal(entries[0].meal)}`;
-}
+import { describeAddedEntries } from '../format';
 
 /** Returns `confirmLogged(entries, message?)`, which confirms new entries and offers Undo. */
 export function useConfirmLogged() {
   const { haptics } = usePlatform();
   const showToast = useToast();
 
-  return function confirmLogged(entries, message = describeEntries(entries)) {
+  return function confirmLogged(entries, message = describeAddedEntries(entries)) {
     haptics.notifyLogged();
     const ids = entries.map((entry) => entry.id);
     showToast({ message, undo: { endpointName: 'deleteEntries', argument: { ids } } });

@@ -45,7 +45,9 @@ export function useServingsInput(portion) {
     setMode: (mode) => setState(createState(mode, servings ?? portion.servings)),
     step: (direction) => setState(createState(state.mode, stepServings(servings ?? 0, direction))),
     validate() {
-      setState({ ...state, showsError: servings === null });
+      if (servings === null) {
+        setState({ ...state, showsError: true });
+      }
       return servings !== null;
     },
   };
