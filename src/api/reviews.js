@@ -10,13 +10,7 @@ import { baseApi, definePagedRead, defineRead, defineWrite, TAGS } from './baseA
 const LOG_TAGS = [TAGS.foodEntries, TAGS.workouts, TAGS.measurements, TAGS.flexEvents];
 const REVIEW_SOURCE_TAGS = [...LOG_TAGS, TAGS.targets, TAGS.foods];
 
-export const {
-  useGetReviewStatusQuery,
-  useGetReviewsInfiniteQuery,
-  useGetReviewQuery,
-  useGenerateReviewsMutation,
-  useMarkReviewViewedMutation,
-} = baseApi.injectEndpoints({
+export const reviewsApi = baseApi.injectEndpoints({
   endpoints: (builder) => ({
     // A change to the log can make a review due only while the previous week has none.
     getReviewStatus: defineRead(builder, getReviewStatus, (status) =>
@@ -28,3 +22,10 @@ export const {
     markReviewViewed: defineWrite(builder, markReviewViewed, [TAGS.reviews]),
   }),
 });
+
+export const {
+  useGetReviewStatusQuery,
+  useGetReviewsInfiniteQuery,
+  useGetReviewQuery,
+  useGenerateReviewsMutation,
+} = reviewsApi;

@@ -114,6 +114,15 @@ export const scenes = [
     data,
     run: createRun(openPicker, (page) => createFood(page, { Name: 'Flapjack', Calories: '320' })),
   },
+  {
+    name: 'picker-new-added',
+    run: createRun(
+      completeOnboarding,
+      openPicker,
+      (page) => createFood(page, { Name: 'Flapjack', Calories: '320' }),
+      'Add to lunch',
+    ),
+  },
   { name: 'picker-quick-add', data, hasKeyboard: true, run: createRun(openPicker, 'Quick add') },
 
   { name: 'servings', data, run: createRun(openServings) },

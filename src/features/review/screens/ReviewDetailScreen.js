@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
-import { useGetReviewQuery, useMarkReviewViewedMutation } from '@/api/reviews';
+import { selectQueryContent } from '@/api/baseApi';
+import { reviewsApi, useGetReviewQuery } from '@/api/reviews';
 import { getPreviousWeekStart } from '@/domain/weeklyReview';
 import { MaintenanceOffer } from '@/features/progress';
 import { QueryContent } from '@/shared/components/QueryContent';
@@ -7,6 +8,7 @@ import { Screen } from '@/shared/components/Screen';
 import { StackHeader } from '@/shared/components/StackHeader';
 import { Text } from '@/shared/components/Text';
 import { useCurrentDate } from '@/shared/hooks/useCalendar';
+import { useUntrackedWrite } from '@/shared/hooks/useUntrackedWrite';
 import { CaloriesCard } from '../components/CaloriesCard';
 import { GuidanceCard } from '../components/GuidanceCard';
 import { ProteinCard } from '../components/ProteinCard';
@@ -18,8 +20,8 @@ const SKELETON_HEIGHT = 480;
 export function ReviewDetailScreen({ route }) {
   const { weekStart } = route.params;
   const currentDate = useCurrentDate();
-  const reviewQuery = useGetReviewQuery({ weekStart });
-  const [markReviewViewed] = useMarkReviewViewedMutation();
+  const reviewQuery = useGetReviewQuery({ weekStart }, { selectFromResult: selectQueryContent });
+  const markReviewViewed = useUntrackedWrite(reviewsApi.endpoints.markReviewViewed);
   const isShown = reviewQuery.data !== undefined;
 
   useEffect(() => {

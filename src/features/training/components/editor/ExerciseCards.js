@@ -3,6 +3,7 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useDeferredValue } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
+import { selectQueryContent } from '@/api/baseApi';
 import { useGetPreviousSetsQuery } from '@/api/exercises';
 import { useGetEarlierBestSetsQuery } from '@/api/workouts';
 import { Button } from '@/shared/components/Button';
@@ -32,7 +33,10 @@ function AddExerciseButton() {
 }
 
 function LoadedCards({ workoutKey, exerciseIds, previousSetsQuery, setInputs }) {
-  const bestSetsQuery = useGetEarlierBestSetsQuery({ workoutKey, exerciseIds });
+  const bestSetsQuery = useGetEarlierBestSetsQuery(
+    { workoutKey, exerciseIds },
+    { selectFromResult: selectQueryContent },
+  );
   const cardLimit = useDeferredValue(Infinity, INITIAL_CARD_COUNT);
   const failedQuery = [previousSetsQuery, bestSetsQuery].find((query) => query.isError);
 
