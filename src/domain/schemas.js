@@ -4,6 +4,8 @@ import { isCalendarDate } from './dates';
 import { MAX_NAME_LENGTH, normalizeName } from './names';
 import { describeLimits, parseQuantityInput } from './quantities';
 
+const MAX_CACHE_SIZE = 2000;
+
 export const dateSchema = z
   .string({ message: 'Choose a date.' })
   .refine(isCalendarDate, 'Choose a real date.');
@@ -19,6 +21,22 @@ export function createNameSchema({ blankValue } = {}) {
         .min(1, 'Enter a name.')
         .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`),
     );
+}
+
+/** Returns `schema.safeParse` with a cache, for imports, whose records repeat most values. */
+export function createCachedParser(schema) {
+  const resultsByValue = new Map();
+  return (value) => {
+    let result = resultsByValue.get(value);
+    if (!result) {
+      if (resultsByValue.size === MAX_CACHE_SIZE) {
+        resultsByValue.clear();
+      }
+      result = schema.safeParse(value);
+      resultsByValue.set(value, result);
+    }
+    return result;
+  };
 }
 
 /** A stored (metric) value of one of QUANTITIES. */

@@ -14,14 +14,21 @@ export const SET_VALUE_NAMES = Object.keys(workoutSetSchema.shape);
 export const TIMESTAMP_REQUIREMENT = 'a real date and time, written like 2027-01-31T08:00:00Z';
 
 const TIMESTAMP_PATTERN = /^.{10}T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+const NORMALIZED_TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT.{8}\.\d{3}Z$/;
 // SQLite does not return a NUL or an unpaired surrogate as it was written.
 const STORABLE_TEXT_PATTERN = /^[^\0\ud800-\udfff]*$/u;
 
 /** Returns `text` in UTC with milliseconds, so that timestamps sort as text, or null if invalid. */
 function normalizeTimestamp(text) {
-  const timestamp = TIMESTAMP_PATTERN.test(text) ? new Date(text).toJSON() : null;
-  // Date turns 30 February into March, so text that it changed needs the calendar check.
-  return timestamp === text || isCalendarDate(text.slice(0, 10)) ? timestamp : null;
+  if (!TIMESTAMP_PATTERN.test(text)) {
+    return null;
+  }
+  const date = new Date(text);
+  // Normalized text skips the slow toJSON. The days differ when Date turns 30 February into March.
+  if (NORMALIZED_TIMESTAMP_PATTERN.test(text) && date.getUTCDate() === Number(text.slice(8, 10))) {
+    return text;
+  }
+  return isCalendarDate(text.slice(0, 10)) ? date.toJSON() : null;
 }
 
 export const timestampSchema = z.string().transform((text, context) => {

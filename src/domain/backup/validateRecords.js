@@ -1,6 +1,7 @@
 import clamp from 'lodash/clamp';
 import { formatNumber } from '../numbers';
 import { QUANTITIES } from '../quantities';
+import { createCachedParser } from '../schemas';
 import { PROTEIN_G_PER_KG } from '../targets';
 import { COLLECTIONS } from './collections';
 import { createRecordError, describeIssue } from './errorMessages';
@@ -8,22 +9,16 @@ import { RECORD_FIELDS } from './recordFields';
 
 const RECORDS_PER_CHUNK = 500;
 
-/** Neighbouring records repeat most values, so `cache` maps each value to its result. */
 function createFieldParsers(collection) {
   return Object.entries(RECORD_FIELDS[collection.name]).map(([fieldName, schema]) => ({
     fieldName,
-    schema,
-    cache: new Map(),
+    parseValue: fieldName === 'id' ? schema.safeParse : createCachedParser(schema),
   }));
 }
 
-function parseField(location, { fieldName, schema, cache }) {
+function parseField(location, { fieldName, parseValue }) {
   const value = location.record[fieldName];
-  let result = cache.get(value);
-  if (!result) {
-    result = schema.safeParse(value);
-    cache.set(value, result);
-  }
+  const result = parseValue(value);
   if (!result.success) {
     throw createRecordError(location, fieldName, describeIssue(result.error.issues[0], value));
   }
@@ -42,47 +37,47 @@ function parseRecord(location, fieldParsers) {
   return values;
 }
 
-/** Returns a table whose `addRecords(records)` validates them and appends them to `rows`. */
+/** Returns a table whose `addRecord(record)` validates the record and appends it to `rows`. */
 function createTable(collection, parentTables) {
   const rows = [];
-  const references = Object.entries(collection.references ?? {});
-  const uniqueColumns = Object.entries(collection.uniqueColumns ?? {});
-  const rowIndexMaps = Object.fromEntries(uniqueColumns.map(([name]) => [name, new Map()]));
+  const fieldParsers = createFieldParsers(collection);
+  const references = Object.entries(collection.references ?? {}).map(([fieldName, name]) => ({
+    fieldName,
+    parentTable: parentTables[name],
+  }));
+  const uniqueColumns = Object.entries(collection.uniqueColumns ?? {}).map(
+    ([columnName, fieldName]) => ({ columnName, fieldName, rowIndexes: new Map() }),
+  );
+  const idColumn = uniqueColumns.find(({ columnName }) => columnName === 'id');
 
-  function addRecord(record, fieldParsers) {
+  function addRecord(record) {
     const index = rows.length;
     const parents = {};
-    for (const [fieldName, parentName] of references) {
-      parents[fieldName] = parentTables[parentName].findRow(record?.[fieldName]);
+    for (const { fieldName, parentTable } of references) {
+      parents[fieldName] = parentTable.findRow(record?.[fieldName]);
     }
     const location = { collection, record, index, parents };
 
     const values = parseRecord(location, fieldParsers);
-    for (const [fieldName] of references) {
+    for (const { fieldName } of references) {
       if (!parents[fieldName]) {
         throw createRecordError(location, fieldName, 'isn’t in the file');
       }
     }
 
     const row = collection.toRow?.(values, location) ?? values;
-    for (const [columnName, fieldName] of uniqueColumns) {
-      const otherIndex = rowIndexMaps[columnName].get(row[columnName]);
+    for (const { columnName, fieldName, rowIndexes } of uniqueColumns) {
+      const otherIndex = rowIndexes.get(row[columnName]);
       if (otherIndex !== undefined) {
         const otherRecord = `${collection.noun} ${formatNumber(otherIndex + 1)}`;
         throw createRecordError(location, fieldName, `is the same as in ${otherRecord}`);
       }
-      rowIndexMaps[columnName].set(row[columnName], index);
+      rowIndexes.set(row[columnName], index);
     }
     rows.push(row);
   }
 
-  function addRecords(records) {
-    // New parsers for each chunk keep their caches small.
-    const fieldParsers = createFieldParsers(collection);
-    records.forEach((record) => addRecord(record, fieldParsers));
-  }
-
-  return { rows, addRecords, findRow: (id) => rows[rowIndexMaps.id.get(id)] };
+  return { rows, addRecord, findRow: (id) => rows[idColumn.rowIndexes.get(id)] };
 }
 
 /** The one targetHistory row of a file that has none: the profile's targets since onboarding. */
@@ -115,14 +110,14 @@ export async function validateRecords(recordsByName, onChunk) {
     const remainingRecords = recordsByName[collection.name];
     while (remainingRecords.length > 0) {
       const records = remainingRecords.splice(0, RECORDS_PER_CHUNK);
-      table.addRecords(records);
+      records.forEach(table.addRecord);
       await onChunk(records.length);
     }
     tables[collection.name] = table;
   }
   if (tables.targetHistory.rows.length === 0) {
     const [profile] = tables.profile.rows;
-    tables.targetHistory.addRecords([createDefaultTarget(profile, tables.measurements.rows)]);
+    tables.targetHistory.addRecord(createDefaultTarget(profile, tables.measurements.rows));
   }
   return Object.fromEntries(Object.entries(tables).map(([name, { rows }]) => [name, rows]));
 }
