@@ -6,10 +6,9 @@ import { resolveAnswers } from './historyFile';
 import { collectMeasurements, readReading } from './measurements';
 import { SKIP_REASONS } from './skipReasons';
 import { parseTime } from './timestamps';
-import { groupWorkouts, parseExercise, readSet } from './workouts';
+import { createSetReader, groupWorkouts } from './workouts';
 
 const ROWS_PER_CHUNK = 1000;
-const RECORD_READERS = { set: readSet, foodEntry: readFoodEntry, reading: readReading };
 
 /** Returns why a row lost something, given the reason, if any, from each of its readers. */
 function findSkipReason(reasons) {
@@ -25,7 +24,11 @@ function findSkipReason(reasons) {
 export async function extractHistory(file, { answers, currentDate, advanceProgress }) {
   const { layout, timestamps } = file;
   const { weightUnit, dateOrder } = resolveAnswers(file, answers);
-  const readExercise = memoize(parseExercise);
+  const readersByType = {
+    set: createSetReader({ layout, weightUnit }),
+    foodEntry: readFoodEntry,
+    reading: readReading,
+  };
   const readTime = memoize(parseTime);
   const itemsByType = { set: [], foodEntry: [], reading: [] };
   const skippedRows = [...file.skippedRows];
@@ -38,9 +41,9 @@ export async function extractHistory(file, { answers, currentDate, advanceProgre
       return;
     }
     const timeSeconds = timestamp.timeSeconds ?? readTime(row.time ?? '');
-    const options = { layout, date, currentDate, weightUnit, readExercise };
+    const options = { date, currentDate, weightUnit };
     const reasons = layout.recordTypes.map((type) => {
-      const { record, reason } = RECORD_READERS[type](row, options);
+      const { record, reason } = readersByType[type](row, options);
       if (record) {
         itemsByType[type].push({ row, date, timeSeconds, record });
       }

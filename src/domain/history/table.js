@@ -27,30 +27,40 @@ function joinOverflow(cells, surplusCount, { layout, columnsByField, delimiter }
   return [...cells.slice(0, startIndex), joinedCell, ...cells.slice(endIndex)];
 }
 
+function readCell(cells, column) {
+  return (column && cells[column.index]?.trim()) ?? '';
+}
+
 /** Returns `readRow({ rowNumber, cells })`, whose result has a text or an amount for each field. */
 function createRowReader({ layout, columnsByField }, csvRows) {
-  const readCell = (cells, column) => cells[column?.index]?.trim() ?? '';
   const kcalColumn = columnsByField.kcal?.[0];
   const kcalTexts = kcalColumn ? csvRows.map(({ cells }) => readCell(cells, kcalColumn)) : [];
   const decimalMark = findDecimalMark(kcalTexts) ?? layout.decimalMark;
-  const fieldEntries = Object.entries(columnsByField);
 
-  function readField(cells, field, columns) {
-    const column = columns.find((candidate) => readCell(cells, candidate) !== '') ?? columns[0];
-    const text = readCell(cells, column);
+  /** Returns `readField(cells)`. Only an amount can have more than one of `columns`. */
+  function createFieldReader(field, columns) {
     if (!(field in AMOUNT_DIMENSIONS)) {
-      return layout.escapesFormulas ? unescapeFormula(text) : text;
+      const readText = (cells) => readCell(cells, columns[0]);
+      return layout.escapesFormulas ? (cells) => unescapeFormula(readText(cells)) : readText;
     }
-    const hasUnitColumn = field === 'weight' || field === 'value';
-    const rowUnit = hasUnitColumn ? readCell(cells, columnsByField.unit?.[0]) : '';
-    const unit = column.unit || rowUnit.toLowerCase().replace(/\.$/, '');
-    return parseAmount(text, { unit, allowsGrouping: field === 'kcal', decimalMark });
+    const unitColumn = field === 'weight' || field === 'value' ? columnsByField.unit?.[0] : null;
+    const allowsGrouping = field === 'kcal';
+    return (cells) => {
+      const column = columns.find((candidate) => readCell(cells, candidate) !== '') ?? columns[0];
+      const unit = column.unit || readCell(cells, unitColumn).toLowerCase().replace(/\.$/, '');
+      return parseAmount(readCell(cells, column), { unit, allowsGrouping, decimalMark });
+    };
   }
+
+  const fieldReaders = Object.entries(columnsByField).map(([field, columns]) => ({
+    field,
+    readField: createFieldReader(field, columns),
+  }));
 
   return function readRow({ rowNumber, cells }) {
     const row = { rowNumber };
-    for (const [field, columns] of fieldEntries) {
-      row[field] = readField(cells, field, columns);
+    for (const { field, readField } of fieldReaders) {
+      row[field] = readField(cells);
     }
     if (row.metric) {
       // "Weight (Google Fit)" names the device that measured it.
@@ -91,7 +101,10 @@ export function readTable(text) {
       skippedRows.push({ rowNumber, reason: SKIP_REASONS.secondTable });
     } else if (layout.overflowField && surplusCount > 0) {
       rows.push(readRow({ rowNumber, cells: joinOverflow(cells, surplusCount, header) }));
-    } else if (cells.slice(header.cells.length).some((cell) => cell.trim() !== '')) {
+    } else if (
+      surplusCount > 0 &&
+      cells.slice(header.cells.length).some((cell) => cell.trim() !== '')
+    ) {
       skippedRows.push({ rowNumber, reason: SKIP_REASONS.surplusCells });
     } else {
       rows.push(readRow({ rowNumber, cells }));

@@ -1,37 +1,45 @@
 import groupBy from 'lodash/groupBy';
+import memoize from 'lodash/memoize';
 import { createNameKey } from '../names';
 import { QUANTITIES } from '../quantities';
+import { createCachedParser } from '../schemas';
 import { exerciseNameSchema, MAX_NOTES_LENGTH, workoutSchema, workoutSetSchema } from '../workout';
 import { CONVERSION_TOLERANCE, convertAmount, snapToLimits } from './amounts';
 import { shortenName, shortenText } from './shortenText';
 import { SKIP_REASONS } from './skipReasons';
 
-/** Returns the set in `row` as `{ record }`, or `{ reason }` when the row is not a set. */
-export function readSet(row, { layout, weightUnit, readExercise }) {
-  if (!row.reps || (row.reps.value === 0 && !layout.allowsZeroReps)) {
-    return { reason: SKIP_REASONS.noReps };
-  }
-  const exercise = readExercise(row.exerciseName);
-  if (!exercise) {
-    return { reason: SKIP_REASONS.noExercise };
-  }
-  const weightKg = convertAmount(row.weight, 'weight', weightUnit);
-  const { data, error } = workoutSetSchema.safeParse({
-    // A unit makes the value a duration or a distance: "30s".
-    reps: row.reps.unit === '' || row.reps.unit === 'reps' ? row.reps.value : NaN,
-    weightKg: snapToLimits(weightKg, QUANTITIES.setWeightKg),
-  });
-  if (error) {
-    const hasInvalidReps = error.issues[0].path[0] === 'reps';
-    return { reason: hasInvalidReps ? SKIP_REASONS.invalidReps : SKIP_REASONS.invalidWeight };
-  }
-  return { record: { exercise, reps: data.reps, weightKg: data.weightKg } };
-}
-
 /** Returns `{ name, nameKey }` for an exercise cell, or null when it is blank. */
-export function parseExercise(text) {
+function parseExercise(text) {
   const { data: name } = exerciseNameSchema.safeParse(shortenName(text));
   return name ? { name, nameKey: createNameKey(name) } : null;
+}
+
+/** Returns `readSet(row)`, which returns `{ record }`, or `{ reason }` when `row` is not a set. */
+export function createSetReader({ layout, weightUnit }) {
+  const readExercise = memoize(parseExercise);
+  const parseReps = createCachedParser(workoutSetSchema.shape.reps);
+  const parseWeightKg = createCachedParser(workoutSetSchema.shape.weightKg);
+
+  return function readSet(row) {
+    if (!row.reps || (row.reps.value === 0 && !layout.allowsZeroReps)) {
+      return { reason: SKIP_REASONS.noReps };
+    }
+    const exercise = readExercise(row.exerciseName);
+    if (!exercise) {
+      return { reason: SKIP_REASONS.noExercise };
+    }
+    // A unit makes the value a duration or a distance: "30s".
+    const reps = parseReps(row.reps.unit === '' || row.reps.unit === 'reps' ? row.reps.value : NaN);
+    if (!reps.success) {
+      return { reason: SKIP_REASONS.invalidReps };
+    }
+    const weightKg = parseWeightKg(
+      snapToLimits(convertAmount(row.weight, 'weight', weightUnit), QUANTITIES.setWeightKg),
+    );
+    return weightKg.success
+      ? { record: { exercise, reps: reps.data, weightKg: weightKg.data } }
+      : { reason: SKIP_REASONS.invalidWeight };
+  };
 }
 
 /**
