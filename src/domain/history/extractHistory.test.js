@@ -232,6 +232,16 @@ describe('measurements', () => {
     expect(measurements[0].waistCm).toBeCloseTo(88.9);
   });
 
+  test('a waist without a unit is in cm on its own row of a file in kilograms', async () => {
+    const { measurements } = await extract([
+      'Date,Weight (kg),Waist',
+      '2026-03-02,62,',
+      '2026-03-02,,70',
+    ]);
+
+    expect(measurements[0].waistCm).toBe(70);
+  });
+
   test('an invalid waist is reported and the weight is kept', async () => {
     const history = await extract(['Date,Weight (kg),Waist (cm)', '2026-03-02,80,8']);
 

@@ -2,6 +2,7 @@
 import uniqBy from 'lodash/uniqBy';
 import { UserFacingError } from '../errors';
 import { formatNumber } from '../numbers';
+import { getUnitFactor } from './amounts';
 import { shortenText } from './shortenText';
 import { readTable } from './table';
 import { DATE_ORDERS, parseTimestamp } from './timestamps';
@@ -56,6 +57,11 @@ function findDateOrder(rows, timestamps) {
   return isDecided ? { dateOrder: 'day-first' } : { ambiguousRow };
 }
 
+/** Returns the first weight unit that `rows` state. It decides the unit of a waist on its own row. */
+function findWeightUnit(rows) {
+  return rows.find(({ weight }) => getUnitFactor(weight?.unit, 'weight'))?.weight.unit;
+}
+
 /**
  * Returns `{ layout, rows, skippedRows, timestamps, knownAnswers, questions }`, or throws a
  * UserFacingError. `timestamps` maps each date cell's text to its parseTimestamp result.
@@ -82,7 +88,8 @@ export function readHistoryFile(text) {
     const { dates } = timestamps.get(ambiguousRow.date);
     questions.dateOrder = { text: shortenText(ambiguousRow.date, MAX_QUOTED_LENGTH), dates };
   }
-  const knownAnswers = { weightUnit: layout.weightUnit, dateOrder };
+  const weightUnit = layout.weightUnit ?? (unitlessRow ? undefined : findWeightUnit(rows));
+  const knownAnswers = { weightUnit, dateOrder };
   return { layout, rows, skippedRows, timestamps, knownAnswers, questions };
 }
 
