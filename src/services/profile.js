@@ -11,8 +11,8 @@ import { createValueSchema } from '@/domain/schemas';
 import { calculatePlan } from '@/domain/targets';
 import { insertMeasurement } from '@/storage/repositories/measurements';
 import { findProfile, insertProfile, updateProfile } from '@/storage/repositories/profile';
-import { findLatestTarget, replaceTargetsFromDate } from '@/storage/repositories/targetHistory';
-import { applyTargets, readCurrentWeightKg } from './targets';
+import { findLatestTarget } from '@/storage/repositories/targetHistory';
+import { applyTargets, readCurrentWeightKg, recordTargets } from './targets';
 
 /** Returns the profile, or null before onboarding. */
 export function getProfile({ database }) {
@@ -36,25 +36,17 @@ export async function completeOnboarding({ database, clock, createId }, input) {
     weightKg: createValueSchema(QUANTITIES.bodyWeightKg),
   });
   const { weightKg, ...profile } = parseInput(schema, input);
-  const { targetKcal, targetProteinG } = calculatePlan({ profile, weightKg, currentDate });
 
   await database.runTransaction(async (transaction) => {
+    const targets = await recordTargets(transaction, { profile, weightKg, currentDate });
     await insertProfile(transaction, {
       ...profile,
+      ...targets,
       id: createId(),
-      targetKcal,
-      targetProteinG,
       disclaimerAcceptedAt: timestamp,
       updatedAt: timestamp,
     });
     await insertMeasurement(transaction, { id: createId(), date: currentDate, weightKg });
-    await replaceTargetsFromDate(transaction, {
-      effectiveDate: currentDate,
-      targetKcal,
-      targetProteinG,
-      goal: profile.goal,
-      referenceWeightKg: weightKg,
-    });
   });
 }
 
