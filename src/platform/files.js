@@ -1,9 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
 const PICKER_COPY_DIRECTORY_NAME = 'DocumentPicker';
+const IOS_TEMPORARY_DIRECTORY_PATTERN = /\/Containers\/Data\/Application\/[^/]+\/tmp\//;
 const PICKER_CANCELLED_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 
 function deleteIfPresent(fileOrDirectory) {
@@ -48,17 +50,25 @@ async function pickDirectory() {
 export const files = {
   /** Resolves with `{ name, sizeBytes, readText(), deleteCopy() }`, or null when cancelled. */
   async pickFile() {
+    // iOS copies the file to the app's temporary directory. Copying it again would hide that URI.
+    const copyToCacheDirectory = Platform.OS !== 'ios';
     // Android providers label JSON and CSV files unpredictably, so no type is filtered out.
-    const { canceled, assets } = await getDocumentAsync({ type: '*/*' });
+    const { canceled, assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory });
     if (canceled) {
       return null;
     }
-    const copy = new File(assets[0].uri);
+    const [{ name, uri }] = assets;
+    const file = new File(uri);
     return {
-      name: assets[0].name,
-      sizeBytes: copy.size,
-      readText: () => copy.text(),
-      deleteCopy: () => deleteIfPresent(copy),
+      name,
+      sizeBytes: file.size,
+      readText: () => file.text(),
+      deleteCopy() {
+        // Any other URI could be the user's original.
+        if (copyToCacheDirectory || IOS_TEMPORARY_DIRECTORY_PATTERN.test(uri)) {
+          deleteIfPresent(file);
+        }
+      },
     };
   },
 

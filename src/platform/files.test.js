@@ -2,6 +2,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { files } from './files';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -9,15 +10,20 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const OUTPUT_FILE = { name: 'backup.json', mimeType: 'application/json', text: '{"name":"Crème"}' };
 
-function createPickerCopy(text) {
-  const copy = new File(Paths.cache, 'DocumentPicker', 'copy.json');
-  copy.create({ intermediates: true });
-  copy.write(text);
+const CACHED_COPY_URI = `${Paths.cache.uri}DocumentPicker/copy.json`;
+const IOS_COPY_URI =
+  'file:///private/var/mobile/Containers/Data/Application/1A2B/tmp/app.leeway.mobile-Inbox/my%20log.csv';
+const IOS_ORIGINAL_URI = 'file:///private/var/mobile/Library/Mobile%20Documents/tmp/log.csv';
+
+function createPickedFile(text, uri = CACHED_COPY_URI) {
+  const file = new File(uri);
+  file.create({ intermediates: true });
+  file.write(text);
   getDocumentAsync.mockResolvedValue({
     canceled: false,
-    assets: [{ name: 'original.json', uri: copy.uri }],
+    assets: [{ name: 'original.json', uri }],
   });
-  return copy;
+  return file;
 }
 
 function createPickedDirectory() {
@@ -38,15 +44,27 @@ afterEach(() => {
 
 describe('pickFile', () => {
   test('offers files of every type', async () => {
-    createPickerCopy('');
+    createPickedFile('');
 
     await files.pickFile();
 
-    expect(getDocumentAsync).toHaveBeenLastCalledWith({ type: '*/*' });
+    expect(getDocumentAsync).toHaveBeenLastCalledWith(expect.objectContaining({ type: '*/*' }));
+  });
+
+  test.each([
+    ['android', true],
+    ['ios', false],
+  ])('on %s, copyToCacheDirectory is %s', async (platformName, copyToCacheDirectory) => {
+    jest.replaceProperty(Platform, 'OS', platformName);
+    createPickedFile('');
+
+    await files.pickFile();
+
+    expect(getDocumentAsync.mock.lastCall[0]).toMatchObject({ copyToCacheDirectory });
   });
 
   test('returns the original name with the size and text of the copy', async () => {
-    createPickerCopy('Crème');
+    createPickedFile('Crème');
 
     const file = await files.pickFile();
 
@@ -54,12 +72,25 @@ describe('pickFile', () => {
     expect(await file.readText()).toBe('Crème');
   });
 
-  test('deleteCopy removes the cached copy', async () => {
-    const copy = createPickerCopy('text');
+  test.each([
+    ['android', CACHED_COPY_URI],
+    ['ios', IOS_COPY_URI],
+  ])('on %s, deleteCopy removes the copy', async (platformName, uri) => {
+    jest.replaceProperty(Platform, 'OS', platformName);
+    const copy = createPickedFile('text', uri);
 
     (await files.pickFile()).deleteCopy();
 
     expect(copy.exists).toBe(false);
+  });
+
+  test('on ios, deleteCopy keeps a file outside the temporary directory', async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    const original = createPickedFile('text', IOS_ORIGINAL_URI);
+
+    (await files.pickFile()).deleteCopy();
+
+    expect(original.exists).toBe(true);
   });
 
   test('returns null on Cancel', async () => {
@@ -135,7 +166,7 @@ describe('saveFilesToDirectory', () => {
 });
 
 test('clearCache removes exports and picker copies', async () => {
-  createPickerCopy('text');
+  createPickedFile('text');
   await files.shareFile(OUTPUT_FILE);
 
   await files.clearCache();

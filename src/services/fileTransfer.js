@@ -20,7 +20,7 @@ function createErrorHandler(userMessage) {
 
 /**
  * Opens the file picker. Returns `{ name, text }` without a byte order mark, or null on Cancel.
- * A file above `maxSizeBytes` is refused unread. The picker's cached copy is always deleted.
+ * A file above `maxSizeBytes` is refused unread. The picker's copy is always deleted.
  * On iOS, a file that is not UTF-8 text also gives `readFailedMessage`.
  */
 export async function pickTextFile(files, maxSizeBytes, readFailedMessage = READ_FAILED_MESSAGE) {
