@@ -1,7 +1,7 @@
 // The outer object of a backup file.
 import { UserFacingError } from '../errors';
 import { COLLECTIONS } from './collections';
-import { createDamageError } from './errorMessages';
+import { createCorruptionError } from './errorMessages';
 import { TIMESTAMP_REQUIREMENT, timestampSchema } from './recordFields';
 
 const SCHEMA_VERSION = 1;
@@ -50,7 +50,7 @@ function parseJsonObject(text) {
   }
 }
 
-function checkSchemaVersion(schemaVersion) {
+function assertSupportedVersion(schemaVersion) {
   if (schemaVersion === undefined) {
     throw new UserFacingError(NOT_A_BACKUP_MESSAGE);
   }
@@ -60,7 +60,7 @@ function checkSchemaVersion(schemaVersion) {
     );
   }
   if (schemaVersion !== SCHEMA_VERSION) {
-    throw createDamageError('its version number isn’t valid');
+    throw createCorruptionError('its version number isn’t valid');
   }
 }
 
@@ -70,7 +70,7 @@ function readRecords(backup, { name, pluralNoun }) {
   }
   const records = backup[name] ?? (OPTIONAL_COLLECTION_NAMES.includes(name) ? [] : null);
   if (!Array.isArray(records)) {
-    throw createDamageError(`its list of ${pluralNoun} is missing`);
+    throw createCorruptionError(`its list of ${pluralNoun} is missing`);
   }
   return records;
 }
@@ -78,10 +78,10 @@ function readRecords(backup, { name, pluralNoun }) {
 /** Returns `{ exportedAt, recordsByName }`. The records themselves are not yet validated. */
 export function parseBackupText(text) {
   const backup = parseJsonObject(text);
-  checkSchemaVersion(backup.schemaVersion);
+  assertSupportedVersion(backup.schemaVersion);
   const { data: exportedAt } = timestampSchema.safeParse(backup.exportedAt);
   if (!exportedAt) {
-    throw createDamageError(`the time of its export must be ${TIMESTAMP_REQUIREMENT}`);
+    throw createCorruptionError(`the time of its export must be ${TIMESTAMP_REQUIREMENT}`);
   }
   const recordsByName = Object.fromEntries(
     COLLECTIONS.map((collection) => [collection.name, readRecords(backup, collection)]),

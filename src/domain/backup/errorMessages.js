@@ -1,9 +1,7 @@
 // Says, in the user's words, which record and field of a backup file are wrong.
 import { UserFacingError } from '../errors';
-import { shortenText } from '../history/shortenText';
 import { formatCompactNumber, formatNumber } from '../numbers';
-
-const MAX_QUOTED_LENGTH = 40;
+import { truncateText } from '../truncateText';
 
 const FIELD_LABELS = {
   activity: 'activity level',
@@ -64,7 +62,7 @@ const TYPE_LABELS = {
 
 function describeValue(value) {
   if (typeof value === 'string') {
-    return `“${shortenText(value, MAX_QUOTED_LENGTH)}”`;
+    return `“${truncateText(value)}”`;
   }
   if (typeof value === 'object') {
     return Array.isArray(value) ? TYPE_LABELS.array : 'a group of values';
@@ -112,20 +110,18 @@ function describeRecord({ collection, record, index, parents }) {
   const date = record?.date ?? record?.weekStart ?? parents?.workoutId?.date;
   const details = [name, date].filter((text) => typeof text === 'string' && text.trim() !== '');
   const suffix =
-    details.length > 0
-      ? ` (${details.map((text) => shortenText(text, MAX_QUOTED_LENGTH)).join(', ')})`
-      : '';
+    details.length > 0 ? ` (${details.map((text) => truncateText(text)).join(', ')})` : '';
   return `${collection.noun} ${formatNumber(index + 1)}${suffix}`;
 }
 
-export function createDamageError(problem) {
+export function createCorruptionError(problem) {
   return new UserFacingError(`This backup is damaged: ${problem}.`);
 }
 
 /** `location` is `{ collection, record, index, parents }`. `fieldName` is null for a whole record. */
 export function createRecordError(location, fieldName, problem) {
   const recordText = describeRecord(location);
-  return createDamageError(
+  return createCorruptionError(
     fieldName
       ? `in ${recordText}, the ${FIELD_LABELS[fieldName] ?? fieldName} ${problem}`
       : `${recordText} ${problem}`,

@@ -54,7 +54,7 @@ const targetFields = {
   targetProteinG: positiveIntegerSchema,
 };
 
-// A form treats a blank macro as 0, but in a file a missing macro is damage.
+// A form treats a blank macro as 0, but in a file a missing macro is an error.
 const foodFields = {
   ...foodSchema.shape,
   servingLabel: foodSchema.shape.servingLabel.removeDefault(),

@@ -100,7 +100,7 @@ function createDefaultTarget(profile, measurements) {
 
 /**
  * Validates the `recordsByName` of parseBackupText and returns database rows by table name.
- * Throws a UserFacingError for the first fault. `onChunk(recordCount)` is awaited between chunks.
+ * Throws a UserFacingError for the first invalid record. `onChunk(recordCount)` is awaited between chunks.
  * It empties the arrays of `recordsByName`, so that a large file is not in memory twice.
  */
 export async function validateRecords(recordsByName, onChunk) {

@@ -90,7 +90,7 @@ export function convertAmount(amount, dimension, defaultUnit) {
 }
 
 /** Returns the limit of `quantity` that `value` passes by conversion error only, else `value`. */
-export function snapToLimits(value, { min, max }) {
+export function clampWithinTolerance(value, { min, max }) {
   const nearestValue = Math.min(Math.max(value, min), max);
   return Math.abs(value - nearestValue) < CONVERSION_TOLERANCE ? nearestValue : value;
 }

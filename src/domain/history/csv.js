@@ -13,7 +13,7 @@ const NON_TEXT_PATTERN = /[\u0000\uFFFD]/;
 // Text that already starts with apostrophes gets one more, so that escaping can be reversed.
 const FORMULA_PATTERN = /^'*[=+\-@\t\r\n]/;
 
-function checkIsCsvText(text) {
+function assertCsvText(text) {
   if (text.startsWith(ZIP_SIGNATURE)) {
     throw new UserFacingError(
       'That’s a ZIP file or a workbook. Unzip it and choose a CSV file from inside, or save the workbook as “CSV UTF-8”.',
@@ -56,7 +56,7 @@ function findHeader(text) {
 }
 
 /** A stray quote inside a cell is harmless, unless the cell has absorbed the lines after it. */
-function checkQuotes({ data, errors }) {
+function assertQuotesClosed({ data, errors }) {
   const error = errors.find(
     ({ code, row }) => code === 'MissingQuotes' || data[row]?.some((cell) => cell.includes('\n')),
   );
@@ -73,10 +73,10 @@ function checkQuotes({ data, errors }) {
  */
 export function parseCsv(fileText) {
   const text = fileText.replace(/\r\n?/g, '\n');
-  checkIsCsvText(text);
+  assertCsvText(text);
   const header = findHeader(text);
   const result = parseRows(text, header.delimiter);
-  checkQuotes(result);
+  assertQuotesClosed(result);
 
   // A spreadsheet app that expects another delimiter saves a whole row as one quoted cell.
   const splitSingleCell = (cells) =>

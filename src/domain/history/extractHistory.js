@@ -60,12 +60,12 @@ export async function extractHistory(file, { answers, currentDate, advanceProgre
     await advanceProgress(rows.length);
   }
 
-  const food = collectFoodEntries(itemsByType.foodEntry);
-  const body = collectMeasurements(itemsByType.reading);
+  const foodResult = collectFoodEntries(itemsByType.foodEntry);
+  const measurementResult = collectMeasurements(itemsByType.reading);
   return {
     workouts: groupWorkouts(itemsByType.set),
-    foodEntries: food.foodEntries,
-    measurements: body.measurements,
-    skippedRows: skippedRows.concat(food.skippedRows, body.skippedRows),
+    foodEntries: foodResult.foodEntries,
+    measurements: measurementResult.measurements,
+    skippedRows: skippedRows.concat(foodResult.skippedRows, measurementResult.skippedRows),
   };
 }

@@ -55,7 +55,7 @@ describe('workouts', () => {
     ['Assisted dip,-20,5', SKIP_REASONS.invalidWeight],
     ['Squat,3 plates,5', SKIP_REASONS.invalidWeight],
     [' ,100,5', SKIP_REASONS.noExercise],
-    ['Squat,82,5,5,Notes', SKIP_REASONS.surplusCells],
+    ['Squat,82,5,5,Notes', SKIP_REASONS.extraCells],
   ])('skips the row "%s": %s', async (cells, reason) => {
     const history = await extract([STRONG_HEADER, `2026-03-02,A,${cells}`]);
 

@@ -1,10 +1,10 @@
 import { foodEntrySchema, NUTRIENT_NAMES } from '../food';
 import { createNameKey } from '../names';
 import { QUANTITIES } from '../quantities';
+import { truncateName } from '../truncateText';
 import { convertAmount } from './amounts';
 import { createColumnKey } from './header';
-import { shortenName } from './shortenText';
-import { SKIP_REASONS, skipRows } from './skipReasons';
+import { createSkippedRows, SKIP_REASONS } from './skipReasons';
 
 const DAILY_TOTAL_NAME = 'Daily total';
 const TOTAL_MEAL_KEYS = ['total', 'totals'];
@@ -45,8 +45,8 @@ function readPortion(row) {
 
 /** Returns the food entry in `row` as `{ record }`, or `{ reason }` when the row has none. */
 export function readFoodEntry(row, { date }) {
-  const foodName = shortenName(row.foodName);
-  const mealName = shortenName(row.meal);
+  const foodName = truncateName(row.foodName);
+  const mealName = truncateName(row.meal);
   // A day's total of 0 kcal means that the day was not logged.
   if (!row.kcal || (row.kcal.value === 0 && !foodName && !mealName)) {
     return { reason: SKIP_REASONS.noValue };
@@ -58,7 +58,7 @@ export function readFoodEntry(row, { date }) {
     date,
     meal: findMeal(mealKey),
     name: foodName || (mealName && !isTotal ? mealName : DAILY_TOTAL_NAME),
-    servingLabel: shortenName(
+    servingLabel: truncateName(
       'servings' in row ? row.servingLabel : removeTrailingZeros(row.servingLabel),
     ),
   });
@@ -80,7 +80,7 @@ export function collectFoodEntries(items) {
   const isRedundant = ({ isTotal, date }) => isTotal && itemizedDates.has(date);
   return {
     foodEntries: entries.filter((entry) => !isRedundant(entry)),
-    skippedRows: skipRows(entries.filter(isRedundant), SKIP_REASONS.dayTotal),
+    skippedRows: createSkippedRows(entries.filter(isRedundant), SKIP_REASONS.dayTotal),
   };
 }
 

@@ -17,7 +17,7 @@ function parseColumn(text, index) {
   return isUnitSymbol(unit) ? { index, key, name: name ?? key, unit } : { index, key, name: key };
 }
 
-function hasName(column, field, name) {
+function matchesName(column, field, name) {
   if (!column.unit || !AMOUNT_DIMENSIONS[field]) {
     return column.name === name;
   }
@@ -28,17 +28,17 @@ function hasName(column, field, name) {
 
 /** Returns `{ index, unit }` for the columns with the best of `names`, those with a unit first. */
 function findFieldColumns(columns, field, names) {
-  const bestName = names.find((name) => columns.some((column) => hasName(column, field, name)));
+  const bestName = names.find((name) => columns.some((column) => matchesName(column, field, name)));
   const fieldColumns = columns
-    .filter((column) => hasName(column, field, bestName))
+    .filter((column) => matchesName(column, field, bestName))
     .map(({ index, unit }) => ({
       index,
       unit: getUnitFactor(unit, AMOUNT_DIMENSIONS[field]) ? unit : '',
     }));
   // Only the same value in another unit, as in "Weight (kg),Weight (lbs)", is a second column.
   return sortBy(fieldColumns, ({ unit }) => !unit).filter(
-    ({ unit }, position, sortedColumns) =>
-      position === 0 || (unit && unit !== sortedColumns[0].unit),
+    ({ unit }, sortedIndex, sortedColumns) =>
+      sortedIndex === 0 || (unit && unit !== sortedColumns[0].unit),
   );
 }
 

@@ -2,24 +2,23 @@
 import uniqBy from 'lodash/uniqBy';
 import { UserFacingError } from '../errors';
 import { formatNumber } from '../numbers';
+import { truncateText } from '../truncateText';
 import { getUnitFactor } from './amounts';
-import { shortenText } from './shortenText';
 import { readTable } from './table';
 import { DATE_ORDERS, parseTimestamp } from './timestamps';
 
-const MAX_QUOTED_LENGTH = 40;
 // No region writes the month first with dots.
 const DOTTED_DATE_PATTERN = /^\d+\. ?\d+\./;
 
 function describeDateCell({ date, rowNumber }) {
-  return `“${shortenText(date, MAX_QUOTED_LENGTH)}” in row ${formatNumber(rowNumber)}`;
+  return `“${truncateText(date)}” in row ${formatNumber(rowNumber)}`;
 }
 
 function hasReadableDate(row, timestamps) {
   return Object.values(timestamps.get(row.date).dates).some(Boolean);
 }
 
-function checkDates(rows, timestamps) {
+function assertDatesReadable(rows, timestamps) {
   const unknownMonthRow = rows.find(({ date }) => timestamps.get(date).hasUnknownMonth);
   if (unknownMonthRow) {
     throw new UserFacingError(
@@ -35,7 +34,7 @@ function checkDates(rows, timestamps) {
 
 /** Returns `{ dateOrder }` when the file decides the order, otherwise `{ ambiguousRow }`. */
 function findDateOrder(rows, timestamps) {
-  const countReadings = ({ date }) =>
+  const countDistinctDates = ({ date }) =>
     new Set(Object.values(timestamps.get(date).dates).filter(Boolean)).size;
   // A row that cannot be read in one order proves the other.
   const [dayFirstRow, monthFirstRow] = DATE_ORDERS.map((order) =>
@@ -52,7 +51,7 @@ function findDateOrder(rows, timestamps) {
   if (monthFirstRow) {
     return { dateOrder: 'month-first' };
   }
-  const ambiguousRow = dayFirstRow ? undefined : rows.find((row) => countReadings(row) > 1);
+  const ambiguousRow = dayFirstRow ? undefined : rows.find((row) => countDistinctDates(row) > 1);
   const isDecided = !ambiguousRow || DOTTED_DATE_PATTERN.test(ambiguousRow.date);
   return isDecided ? { dateOrder: 'day-first' } : { ambiguousRow };
 }
@@ -73,7 +72,7 @@ export function readHistoryFile(text) {
   const { layout, rows, skippedRows } = readTable(text);
   const distinctDateRows = uniqBy(rows, 'date');
   const timestamps = new Map(distinctDateRows.map(({ date }) => [date, parseTimestamp(date)]));
-  checkDates(distinctDateRows, timestamps);
+  assertDatesReadable(distinctDateRows, timestamps);
 
   const { dateOrder, ambiguousRow } = findDateOrder(distinctDateRows, timestamps);
   const unitlessRow = rows.find(
@@ -81,12 +80,12 @@ export function readHistoryFile(text) {
   );
   const questions = {};
   if (unitlessRow && !layout.weightUnit) {
-    const exerciseName = shortenText(unitlessRow.exerciseName ?? '', MAX_QUOTED_LENGTH);
+    const exerciseName = truncateText(unitlessRow.exerciseName ?? '');
     questions.weightUnit = { value: unitlessRow.weight.value, exerciseName };
   }
   if (ambiguousRow) {
     const { dates } = timestamps.get(ambiguousRow.date);
-    questions.dateOrder = { text: shortenText(ambiguousRow.date, MAX_QUOTED_LENGTH), dates };
+    questions.dateOrder = { text: truncateText(ambiguousRow.date), dates };
   }
   const weightUnit = layout.weightUnit ?? (unitlessRow ? undefined : findWeightUnit(rows));
   const knownAnswers = { weightUnit, dateOrder };

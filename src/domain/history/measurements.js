@@ -2,16 +2,16 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import { measurementSchema } from '../measurement';
 import { QUANTITIES } from '../quantities';
-import { convertAmount, getUnitFactor, snapToLimits } from './amounts';
+import { clampWithinTolerance, convertAmount, getUnitFactor } from './amounts';
 import { SKIP_REASONS } from './skipReasons';
 
 /** Returns `{ value, isValid }` for a field of measurementSchema. Zero means not measured. */
-function checkValue(fieldName, metricValue, quantity) {
+function parseMeasuredValue(fieldName, metricValue, quantity) {
   if (metricValue === 0) {
     return { value: null, isValid: true };
   }
   const { data = null, success } = measurementSchema.shape[fieldName].safeParse(
-    snapToLimits(metricValue, quantity),
+    clampWithinTolerance(metricValue, quantity),
   );
   return { value: data, isValid: success };
 }
@@ -31,8 +31,8 @@ export function readReading(row, { date, currentDate, weightUnit }) {
   if (date > currentDate) {
     return { reason: SKIP_REASONS.futureDate };
   }
-  const weight = checkValue('weightKg', weightKg, QUANTITIES.bodyWeightKg);
-  const waist = checkValue('waistCm', waistCm, QUANTITIES.waistCm);
+  const weight = parseMeasuredValue('weightKg', weightKg, QUANTITIES.bodyWeightKg);
+  const waist = parseMeasuredValue('waistCm', waistCm, QUANTITIES.waistCm);
   const hasValue = weight.value !== null || waist.value !== null;
   const waistReason = waist.isValid ? undefined : SKIP_REASONS.invalidWaist;
   return {

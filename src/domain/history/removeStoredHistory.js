@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy';
-import { SKIP_REASONS, skipRows } from './skipReasons';
+import { createSkippedRows, SKIP_REASONS } from './skipReasons';
 import { createWorkoutKey, hasSameSets } from './workouts';
 
 function filterByStoredMatch(workouts, storedWorkouts) {
@@ -38,9 +38,9 @@ export function removeStoredHistory(history, { storedWorkouts, foodDates, measur
     foodEntries: excludeRecords(history.foodEntries, foodEntries),
     measurements: excludeRecords(history.measurements, measurements),
     skippedRows: history.skippedRows.concat(
-      skipRows(workouts, SKIP_REASONS.existingWorkout),
-      skipRows(foodEntries, SKIP_REASONS.existingFoodDay),
-      skipRows(measurements, SKIP_REASONS.existingMeasurement),
+      createSkippedRows(workouts, SKIP_REASONS.existingWorkout),
+      createSkippedRows(foodEntries, SKIP_REASONS.existingFoodDay),
+      createSkippedRows(measurements, SKIP_REASONS.existingMeasurement),
     ),
   };
 }

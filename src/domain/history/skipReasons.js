@@ -1,7 +1,7 @@
 // A skipped row is `{ rowNumber, reason }`. Each reason is the label that the preview shows.
 export const SKIP_REASONS = {
   secondTable: 'In a second table',
-  surplusCells: 'More cells than columns',
+  extraCells: 'More cells than columns',
   noDate: 'No readable date',
   noValue: 'No calories, weight or waist',
   noReps: 'No reps: rest, cardio or timed',
@@ -20,7 +20,7 @@ export const SKIP_REASONS = {
 };
 
 /** Returns a skipped row for each of the `rowNumbers` of each of `records`. */
-export function skipRows(records, reason) {
+export function createSkippedRows(records, reason) {
   return records.flatMap(({ rowNumbers }) =>
     rowNumbers.map((rowNumber) => ({ rowNumber, reason })),
   );

@@ -12,16 +12,16 @@ function isTextCell(cell) {
 
 /**
  * Joins the cells that unquoted delimiters split off the layout's `overflowField`. Of the
- * `surplusCount` cells, it takes only as many as put a number or a blank in the weight column,
+ * `extraCellCount` cells, it takes only as many as put a number or a blank in the weight column,
  * because a spreadsheet app pads every row to the length of the longest.
  */
-function joinOverflow(cells, surplusCount, { layout, columnsByField, delimiter }) {
+function joinOverflow(cells, extraCellCount, { layout, columnsByField, delimiter }) {
   const [{ index: startIndex }] = columnsByField[layout.overflowField];
   const [{ index: weightIndex }] = columnsByField.weight;
   const weightOffset = cells
-    .slice(weightIndex, weightIndex + surplusCount + 1)
+    .slice(weightIndex, weightIndex + extraCellCount + 1)
     .findIndex((cell) => !isTextCell(cell));
-  const overflowCount = weightIndex > startIndex ? Math.max(weightOffset, 0) : surplusCount;
+  const overflowCount = weightIndex > startIndex ? Math.max(weightOffset, 0) : extraCellCount;
   const endIndex = startIndex + overflowCount + 1;
   const joinedCell = cells.slice(startIndex, endIndex).join(delimiter);
   return [...cells.slice(0, startIndex), joinedCell, ...cells.slice(endIndex)];
@@ -96,16 +96,16 @@ export function readTable(text) {
   const rows = [];
   const skippedRows = [];
   for (const { rowNumber, cells } of csvRows) {
-    const surplusCount = cells.length - namedColumnCount;
+    const extraCellCount = cells.length - namedColumnCount;
     if (rowNumber >= secondTableRowNumber) {
       skippedRows.push({ rowNumber, reason: SKIP_REASONS.secondTable });
-    } else if (layout.overflowField && surplusCount > 0) {
-      rows.push(readRow({ rowNumber, cells: joinOverflow(cells, surplusCount, header) }));
+    } else if (layout.overflowField && extraCellCount > 0) {
+      rows.push(readRow({ rowNumber, cells: joinOverflow(cells, extraCellCount, header) }));
     } else if (
-      surplusCount > 0 &&
+      extraCellCount > 0 &&
       cells.slice(header.cells.length).some((cell) => cell.trim() !== '')
     ) {
-      skippedRows.push({ rowNumber, reason: SKIP_REASONS.surplusCells });
+      skippedRows.push({ rowNumber, reason: SKIP_REASONS.extraCells });
     } else {
       rows.push(readRow({ rowNumber, cells }));
     }

@@ -15,17 +15,23 @@ const WEEKDAY = String.raw`(?:${WORD}[.,]* )?`;
 const DAY = String.raw`(\d{1,2})(?:st|nd|rd|th|er)?`;
 const MONTH_NAME = String.raw`(\d{1,2}[月월]|${WORD})`;
 const YEAR = String.raw`(\d{4}|\d{2})`;
-const GAP = String.raw`[\s.,/-]+(?:de )?`;
-const NUMERIC_GAP = String.raw`[\s./年月년월-]+`;
+const SEPARATOR = String.raw`[\s.,/-]+(?:de )?`;
+const NUMERIC_SEPARATOR = String.raw`[\s./年月년월-]+`;
 
 // `parts` names the pattern's groups. `first` and `second` are a day and a month in either order.
 const DATE_FORMATS = [
-  [String.raw`(\d{4})${NUMERIC_GAP}(\d{1,2})${NUMERIC_GAP}(\d{1,2})`, ['year', 'month', 'day']],
+  [
+    String.raw`(\d{4})${NUMERIC_SEPARATOR}(\d{1,2})${NUMERIC_SEPARATOR}(\d{1,2})`,
+    ['year', 'month', 'day'],
+  ],
   [String.raw`(\d{4})(\d{2})(\d{2})`, ['year', 'month', 'day']],
-  [`${DAY}${GAP}${MONTH_NAME}${GAP}${YEAR}`, ['day', 'monthName', 'year']],
-  [`${MONTH_NAME}${GAP}${DAY}${GAP}${YEAR}`, ['monthName', 'day', 'year']],
-  [String.raw`(\d{4})${GAP}${MONTH_NAME}${GAP}${DAY}`, ['year', 'monthName', 'day']],
-  [String.raw`(\d{1,2})${NUMERIC_GAP}(\d{1,2})${NUMERIC_GAP}${YEAR}`, ['first', 'second', 'year']],
+  [`${DAY}${SEPARATOR}${MONTH_NAME}${SEPARATOR}${YEAR}`, ['day', 'monthName', 'year']],
+  [`${MONTH_NAME}${SEPARATOR}${DAY}${SEPARATOR}${YEAR}`, ['monthName', 'day', 'year']],
+  [String.raw`(\d{4})${SEPARATOR}${MONTH_NAME}${SEPARATOR}${DAY}`, ['year', 'monthName', 'day']],
+  [
+    String.raw`(\d{1,2})${NUMERIC_SEPARATOR}(\d{1,2})${NUMERIC_SEPARATOR}${YEAR}`,
+    ['first', 'second', 'year'],
+  ],
 ].map(([source, parts]) => ({
   pattern: new RegExp(String.raw`^${WEEKDAY}${source}(?![\d:])`),
   parts,

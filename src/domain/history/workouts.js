@@ -3,14 +3,14 @@ import memoize from 'lodash/memoize';
 import { createNameKey } from '../names';
 import { QUANTITIES } from '../quantities';
 import { createCachedParser } from '../schemas';
+import { truncateName, truncateText } from '../truncateText';
 import { exerciseNameSchema, MAX_NOTES_LENGTH, workoutSchema, workoutSetSchema } from '../workout';
-import { CONVERSION_TOLERANCE, convertAmount, snapToLimits } from './amounts';
-import { shortenName, shortenText } from './shortenText';
+import { clampWithinTolerance, CONVERSION_TOLERANCE, convertAmount } from './amounts';
 import { SKIP_REASONS } from './skipReasons';
 
 /** Returns `{ name, nameKey }` for an exercise cell, or null when it is blank. */
 function parseExercise(text) {
-  const { data: name } = exerciseNameSchema.safeParse(shortenName(text));
+  const { data: name } = exerciseNameSchema.safeParse(truncateName(text));
   return name ? { name, nameKey: createNameKey(name) } : null;
 }
 
@@ -34,7 +34,7 @@ export function createSetReader({ layout, weightUnit }) {
       return { reason: SKIP_REASONS.invalidReps };
     }
     const weightKg = parseWeightKg(
-      snapToLimits(convertAmount(row.weight, 'weight', weightUnit), QUANTITIES.setWeightKg),
+      clampWithinTolerance(convertAmount(row.weight, 'weight', weightUnit), QUANTITIES.setWeightKg),
     );
     return weightKg.success
       ? { record: { exercise, reps: reps.data, weightKg: weightKg.data } }
@@ -56,9 +56,9 @@ export function groupWorkouts(items) {
     const notes = setItems.find((item) => item.row.notes)?.row.notes ?? '';
     return {
       ...workoutSchema.parse({
-        name: shortenName(row.workoutName),
+        name: truncateName(row.workoutName),
         date,
-        notes: shortenText(notes, MAX_NOTES_LENGTH),
+        notes: truncateText(notes, MAX_NOTES_LENGTH),
       }),
       timeSeconds,
       rowNumbers: setItems.map((item) => item.row.rowNumber),
