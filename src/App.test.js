@@ -23,6 +23,7 @@ test('edge case, Migration: a failure midway rolls back and shows Retry, not onb
 
   await launchApp(context);
 
+  expect(screen.getByText('Couldn’t open your data')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(screen.queryByText('Leeway is not medical advice')).toBeNull();
   expect(await context.connection.getAllAsync('SELECT name FROM sqlite_schema')).toEqual([]);

@@ -1,6 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render, screen } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
+import { Settings } from 'luxon';
 import { Alert, Platform } from 'react-native';
 import { createClock } from './clock';
 import { DatePicker } from './DatePicker';
@@ -62,16 +63,31 @@ describe('DatePicker', () => {
     });
   });
 
-  test.each([0, 23])(
-    'edge case, Date picker: reports the local day of a pick at hour %d',
-    (hour) => {
+  describe('edge case, Date picker: in New York', () => {
+    beforeEach(() => {
+      Settings.defaultZone = 'America/New_York';
+    });
+    afterEach(() => {
+      Settings.defaultZone = 'system';
+    });
+
+    test('opens at noon on the given day', () => {
+      expect(renderNativePicker().value).toEqual(new Date('1960-01-01T12:00-05:00'));
+    });
+
+    test.each([
+      ['2026-10-06T00:00-04:00', '2026-10-06'],
+      ['2026-10-06T23:00-04:00', '2026-10-06'],
+      ['1960-01-01T00:00-05:00', '1960-01-01'],
+      ['1960-01-01T23:00-05:00', '1960-01-01'],
+    ])('reports a pick at %s as %s', (pickedTime, expectedDate) => {
       const onChange = jest.fn();
 
-      renderNativePicker({ onChange }).onValueChange({}, new Date(2026, 9, 6, hour));
+      renderNativePicker({ onChange }).onValueChange({}, new Date(pickedTime));
 
-      expect(onChange).toHaveBeenCalledWith('2026-10-06');
-    },
-  );
+      expect(onChange).toHaveBeenCalledWith(expectedDate);
+    });
+  });
 });
 
 describe('dialogs', () => {

@@ -147,6 +147,22 @@ describe('planning', () => {
 
     expect(await readEvents(context)).toHaveLength(1);
   });
+
+  test('edge case, Double tap: a later repeat stores a second event', async () => {
+    const { context } = await openNewEvent();
+    await enterText('Extra calories', '100');
+    delayWrites(500);
+    await press('Save occasion');
+    await press('Save occasion');
+    await advanceTime(1500);
+
+    await press('Plan an occasion');
+    await enterText('Extra calories', '100');
+    await press('Save occasion');
+    await advanceTime(1500);
+
+    expect(await readEvents(context)).toHaveLength(2);
+  });
 });
 
 test('a failed read of the planner recovers through one Retry', async () => {

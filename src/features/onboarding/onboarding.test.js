@@ -3,6 +3,7 @@ import {
   enterText,
   getControl,
   launchApp,
+  openFromMore,
   pickDate,
   press,
   pressSystemBack,
@@ -78,13 +79,15 @@ test('imperial answers are stored in metric, unrounded', async () => {
   expect(measurements).toMatchObject([{ weightKg: 233 * 0.45359237 }]);
 });
 
-test('edge case, Date picker: a birth date before 1970 is stored as picked in New York', async () => {
+test('edge case, Date picker: a birth date before 1970 is stored and shown as picked in New York', async () => {
   const context = await launchFreshInstall({ zone: 'America/New_York' });
   await answerOnboarding({ birthDate: '1960-01-01' });
 
   await press('Start');
 
   expect((await readAllTables(context)).profile).toMatchObject([{ birthDate: '1960-01-01' }]);
+  await openFromMore('Profile and goal');
+  expect(getControl('Date of birth: 1 January 1960')).toBeOnTheScreen();
 });
 
 test('an underweight user is told why there is no deficit', async () => {

@@ -85,6 +85,19 @@ describe('Measurement Sheet', () => {
     expect((await listStored(context))[1].weightKg).toBe(93.5);
   });
 
+  test('edge case, Date picker: a date is stored and shown as picked in New York', async () => {
+    const { context } = await launchApp(await createOnboardedContext({ zone: 'America/New_York' }));
+    await press('Log weight');
+    await enterText('Weight', '81');
+
+    await pickDate(/^Date:/, '2026-10-06');
+    await press('Save');
+
+    expect((await listStored(context))[0]).toMatchObject({ date: '2026-10-06', weightKg: 81 });
+    await openTab('Progress');
+    expect(getControl(/6 Oct.* 2026, 81.0 kg$/)).toBeOnTheScreen();
+  });
+
   test('an invalid weight shows the limits in pounds and writes nothing', async () => {
     const context = await launchNextDay({ answers: { units: 'imperial' } });
 
@@ -144,6 +157,22 @@ describe('Measurement Sheet', () => {
 
     expect(await listStored(context)).toHaveLength(2);
     expect(getDialog()).toBeUndefined();
+  });
+
+  test('edge case, Double tap: a later Save for another date writes a second measurement', async () => {
+    const context = await launchNextDay();
+    delayWrites(500);
+    await submitWeight('79.4');
+    await press('Save');
+    await advanceTime(1500);
+
+    await press('Log weight');
+    await enterText('Weight', '79.4');
+    await pickDate(/^Date:/, '2027-01-12');
+    await press('Save');
+    await advanceTime(1500);
+
+    expect((await listStored(context)).map(({ weightKg }) => weightKg)).toEqual([79.4, 80, 79.4]);
   });
 
   test('edge case, Units: 233 lb survives ten unit switches and unchanged saves', async () => {

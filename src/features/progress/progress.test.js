@@ -70,6 +70,20 @@ describe('charts', () => {
     expect(screen.getByLabelText(/^Waist chart.* to 33.9 in on 7 Jan/)).toBeOnTheScreen();
   });
 
+  test('edge case, Daylight saving: the trend on 30 March at 00:30 in Berlin is 81.0 kg', async () => {
+    const context = await createOnboardedContext({
+      localTime: '2026-03-30T00:30',
+      zone: 'Europe/Berlin',
+      answers: { weightKg: 82 },
+    });
+    await addWeights(context, { '2026-03-23': 90, '2026-03-24': 80, '2026-03-29': 81 });
+
+    await launchApp(context);
+
+    expect(screen.getByText('Weight trend')).toBeOnTheScreen();
+    expect(screen.getByText('81.0 kg')).toBeOnTheScreen();
+  });
+
   test('without measurements, the empty state logs the first', async () => {
     await openProgress();
     await press('Today, 80.0 kg');

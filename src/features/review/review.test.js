@@ -215,3 +215,31 @@ describe('the list', () => {
     expect(getControl(/^4 – 10 Jan/)).toBeOnTheScreen();
   });
 });
+
+describe('edge case, History: after a switch from "lose" to "maintain" on Monday', () => {
+  beforeEach(async () => {
+    const context = await createContext();
+    await insertMeals(context, listDates('2027-01-04', '2027-01-10'), { kcal: 2210 });
+    await launchApp(context);
+    await openFromMore('Profile and goal');
+    await press(/^Maintain/);
+    await press('Save');
+    await openTab('Today');
+  });
+
+  test('Sunday keeps its target of 2,210 kcal', async () => {
+    expect(screen.getByLabelText(/^Calories: 0 of 2,760 kcal/)).toBeOnTheScreen();
+
+    await pickDate(/^Change date/, '2027-01-10');
+
+    expect(screen.getByLabelText(/^Calories: 2,210 of 2,210 kcal/)).toBeOnTheScreen();
+  });
+
+  test('the review compares all seven days with 2,210 kcal', async () => {
+    await press(BANNER);
+
+    expect(
+      screen.getByLabelText(/^Calories by day(\. \w+: 2,210 of 2,210 kcal){7}$/),
+    ).toBeOnTheScreen();
+  });
+});

@@ -299,6 +299,27 @@ test('edge case, Double tap: Finish pressed twice during a 500 ms write finishes
   expect(platform.haptics.notifyCompleted).toHaveBeenCalledTimes(1);
 });
 
+test('edge case, Double tap: a later repeat of Finish stores a second workout', async () => {
+  await addDraft(context, { name: 'Morning', sets: LOWER.sets });
+  await addDraft(context, { name: 'Evening', sets: LOWER.sets });
+  await openTraining();
+  delayWrites(500);
+  await press(/^Resume Morning/);
+  await press('Finish');
+  await press('Finish');
+  await advanceTime(1500);
+  await press('Done');
+
+  await press(/^Resume Evening/);
+  await press('Finish');
+  await advanceTime(1500);
+
+  expect(await readStoredWorkouts(context)).toMatchObject([
+    { status: 'completed' },
+    { status: 'completed' },
+  ]);
+});
+
 test('edge case, Process death: three sets survive and count in no statistic', async () => {
   await launchApp(context);
   await press('Start workout');
@@ -312,6 +333,7 @@ test('edge case, Process death: three sets survive and count in no statistic', a
   await openTraining();
 
   expect(screen.getByLabelText('0 workouts this week')).toBeOnTheScreen();
+  expect(await getReview(context, { weekStart: '2027-01-11' })).toMatchObject({ workouts: 0 });
   await press(/^Resume Workout/);
   const inputs = screen.getAllByLabelText(/^Squat set \d (weight|reps)$/);
   expect(inputs.map(({ props }) => props.value)).toEqual(['100', '5', '102.5', '4', '105', '3']);
