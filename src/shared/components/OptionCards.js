@@ -2,21 +2,14 @@ import CircleIcon from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet, View } from 'react-native';
 import { useLayoutMode } from '../hooks/useLayoutMode';
-import { usePlatform } from '../hooks/usePlatform';
 import { colors, spacing, surfaces } from '../theme';
 import { IconCircle } from './IconCircle';
+import { RadioButton } from './RadioButton';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 /** One choice among `options`, each `{ value, label, description, icon }`. */
 export function OptionCards({ label, options, value, onChange }) {
-  const { haptics } = usePlatform();
   const { isLargeText } = useLayoutMode();
-
-  function selectOption(option) {
-    haptics.notifySelected();
-    return onChange(option.value);
-  }
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.list}>
@@ -24,12 +17,11 @@ export function OptionCards({ label, options, value, onChange }) {
         const isSelected = option.value === value;
         const Indicator = isSelected ? CircleCheck : CircleIcon;
         return (
-          <Touchable
+          <RadioButton
             key={option.value}
-            role="radio"
-            aria-checked={isSelected}
+            isSelected={isSelected}
             aria-label={`${option.label}, ${option.description}`}
-            onPress={() => selectOption(option)}
+            onSelect={() => onChange(option.value)}
             style={[styles.card, isSelected && styles.selectedCard]}
           >
             {!isLargeText && <IconCircle icon={option.icon} size={44} />}
@@ -38,7 +30,7 @@ export function OptionCards({ label, options, value, onChange }) {
               <Text variant="caption">{option.description}</Text>
             </View>
             <Indicator color={isSelected ? colors.text : colors.label} size={22} />
-          </Touchable>
+          </RadioButton>
         );
       })}
     </View>

@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useLayoutMode } from '../hooks/useLayoutMode';
-import { usePlatform } from '../hooks/usePlatform';
 import { colors, radii, sizes, spacing, surfaces } from '../theme';
+import { RadioButton } from './RadioButton';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 /**
  * `options` are `{ value, label, spokenLabel? }`. `label` names the group for screen readers.
@@ -11,13 +10,7 @@ import { Touchable } from './Touchable';
  * large text sizes.
  */
 export function SegmentedControl({ label, options, value, onChange, fitsLabels = false }) {
-  const { haptics } = usePlatform();
   const { isLargeText } = useLayoutMode();
-
-  function selectOption(option) {
-    haptics.notifySelected();
-    return onChange(option.value);
-  }
 
   return (
     <View
@@ -28,12 +21,11 @@ export function SegmentedControl({ label, options, value, onChange, fitsLabels =
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <RadioButton
             key={option.value}
-            role="radio"
-            aria-checked={isSelected}
+            isSelected={isSelected}
             aria-label={option.spokenLabel ?? option.label}
-            onPress={() => selectOption(option)}
+            onSelect={() => onChange(option.value)}
             style={[
               styles.segment,
               fitsLabels ? styles.fittedSegment : styles.equalSegment,
@@ -49,7 +41,7 @@ export function SegmentedControl({ label, options, value, onChange, fitsLabels =
             >
               {option.label}
             </Text>
-          </Touchable>
+          </RadioButton>
         );
       })}
     </View>
