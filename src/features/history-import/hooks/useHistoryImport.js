@@ -49,6 +49,6 @@ export function useHistoryImport() {
     confirmImport,
     submitAnswers: (answers) => previewFile(state.file, answers),
     changeAnswers: () => setState({ file: state.file, answers: state.answers }),
-    startOver: () => setState({}),
+    resetImport: () => setState({}),
   };
 }

@@ -6,10 +6,11 @@ import { useHistoryImport } from '../hooks/useHistoryImport';
 
 export function ImportHistoryScreen() {
   const historyImport = useHistoryImport();
-  const { refusalMessage, file, answers, preview, result, readProgress, startOver } = historyImport;
+  const { refusalMessage, file, answers, preview, result, readProgress, resetImport } =
+    historyImport;
 
   if (result) {
-    return <ResultStep result={result} onImportAnother={startOver} />;
+    return <ResultStep result={result} onImportAnother={resetImport} />;
   }
   if (preview) {
     return (
@@ -19,7 +20,7 @@ export function ImportHistoryScreen() {
         progress={historyImport.importProgress}
         onChangeAnswers={answers && historyImport.changeAnswers}
         onConfirm={historyImport.confirmImport}
-        onCancel={startOver}
+        onCancel={resetImport}
       />
     );
   }
@@ -30,7 +31,7 @@ export function ImportHistoryScreen() {
         initialAnswers={answers}
         progress={readProgress}
         onSubmit={historyImport.submitAnswers}
-        onCancel={startOver}
+        onCancel={resetImport}
       />
     );
   }

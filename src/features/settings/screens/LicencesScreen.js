@@ -41,8 +41,8 @@ export function LicencesScreen() {
           subtitle={openPackage.licence}
           onClose={() => setOpenPackage(null)}
         >
-          {openPackage.paragraphIndexes.map((paragraphIndex, position) => (
-            <Text key={position} variant="caption">
+          {openPackage.paragraphIndexes.map((paragraphIndex, index) => (
+            <Text key={index} variant="caption">
               {paragraphs[paragraphIndex]}
             </Text>
           ))}
