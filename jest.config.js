@@ -53,6 +53,9 @@ function createPhoneProject(platformName, ignoredPatterns = []) {
 module.exports = {
   // On a cold cache, the first test of a file also transforms the modules that load lazily.
   testTimeout: 180_000,
+  // An unrestarted worker grows to gigabytes. Freeing them exceeds Jest's 500 ms exit timeout, which
+  // Jest reports as a leaked handle.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     {
       displayName: 'node',
