@@ -1,5 +1,4 @@
 // The first step of an import: recognise the file, and find what it leaves open.
-import uniqBy from 'lodash/uniqBy';
 import { UserFacingError } from '../errors';
 import { formatNumber } from '../numbers';
 import { truncateText } from '../truncateText';
@@ -70,8 +69,14 @@ function findWeightUnit(rows) {
  */
 export function readHistoryFile(text) {
   const { layout, rows, skippedRows } = readTable(text);
-  const distinctDateRows = uniqBy(rows, 'date');
-  const timestamps = new Map(distinctDateRows.map(({ date }) => [date, parseTimestamp(date)]));
+  const timestamps = new Map();
+  const distinctDateRows = [];
+  for (const row of rows) {
+    if (!timestamps.has(row.date)) {
+      timestamps.set(row.date, parseTimestamp(row.date));
+      distinctDateRows.push(row);
+    }
+  }
   assertDatesReadable(distinctDateRows, timestamps);
 
   const { dateOrder, ambiguousRow } = findDateOrder(distinctDateRows, timestamps);
