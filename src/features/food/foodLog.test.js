@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/shared/components/Touchable';
 import {
   advanceTime,
   delayWrites,
@@ -112,6 +113,19 @@ describe('usual foods', () => {
 
     expect(screen.getByText(/^That didn’t save/)).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Calories: 0 of/)).toBeOnTheScreen();
+  });
+
+  test('a double tap logs one entry, and a later tap a second', async () => {
+    await seedUsualLunch();
+    await launchApp(context);
+
+    await press(/^Add Oats to lunch/);
+    await press(/^Add Oats to lunch/);
+    expect(await readEntries()).toHaveLength(1);
+
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+    await press(/^Add Oats to lunch/);
+    expect(await readEntries()).toHaveLength(2);
   });
 
   test('a tap logs to the selected date', async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/shared/components/Touchable';
 import {
   advanceTime,
   answerDialog,
@@ -154,11 +155,20 @@ describe('with recent foods', () => {
 
   test('the check mark removes the entry that the plus button added', async () => {
     await press('Add Oats');
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
 
     await press('Remove Oats');
 
     expect(await readNewEntries()).toEqual([]);
     expect(getControl('Add Oats')).toBeOnTheScreen();
+  });
+
+  test('a double tap on the plus button keeps the entry when the write is fast', async () => {
+    await press('Add Oats');
+
+    await press('Remove Oats');
+
+    expect(await readNewEntries()).toHaveLength(1);
   });
 
   test('a food added from a search is counted on the Done button', async () => {

@@ -37,7 +37,7 @@ const RowContent = memo(function RowContent({
         subtitle={description}
         aria-label={`${food.name}, ${description}`}
         onPress={() => onPress(food)}
-        action={<IconButton {...buttonProps} />}
+        action={<IconButton ignoresDoubleTap {...buttonProps} />}
       />
     </RowGroupItem>
   );

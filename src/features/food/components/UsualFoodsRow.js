@@ -31,6 +31,7 @@ function UsualFoodButtons({ foods, date }) {
           accent={colors.calories}
           label={truncateName(food.name)}
           aria-label={`Add ${food.name} to ${formatMeal(food.meal)}, ${formatPortion(food)}`}
+          ignoresDoubleTap
           onPress={() => logUsualFood(food)}
         />
       ))}
