@@ -38,6 +38,11 @@ const MAIN_SCREENS = {
   ...historyImportScreens,
 };
 
+const SCREEN_OPTIONS = {
+  // iOS 26 swipes back from anywhere, which would take over a drag across the chart.
+  [ROUTES.exerciseDetail]: { fullScreenGestureEnabled: false },
+};
+
 export function RootNavigator() {
   const hasProfile = useProfile() !== null;
   const screens = hasProfile ? MAIN_SCREENS : ONBOARDING_SCREENS;
@@ -52,7 +57,12 @@ export function RootNavigator() {
       {hasProfile && <ProgressPrefetcher />}
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {Object.entries(screens).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={SCREEN_OPTIONS[name]}
+          />
         ))}
       </Stack.Navigator>
     </NavigationContainer>
