@@ -76,8 +76,8 @@ export function summarizeTrend(readings, date) {
 }
 
 /**
- * Returns `{ weekStart, date, value, change }` for each Monday-to-Sunday week that has a reading,
- * oldest first. `date` is its last reading's; `change` is null when the week before has none.
+ * Returns `{ weekStart, date, value, previousValue }` for each Monday-to-Sunday week with a reading,
+ * oldest first. `date` is its last reading's; `previousValue` is the week before's average, or null.
  */
 export function listWeeklyAverages(readings) {
   const readingsByWeek = groupBy(readings, (reading) => getWeekStart(reading.date));
@@ -87,7 +87,6 @@ export function listWeeklyAverages(readings) {
   return Object.entries(readingsByWeek).map(([weekStart, weekReadings]) => {
     const value = calculateAverage(weekStart);
     const previousValue = calculateAverage(addDays(weekStart, -DAYS_PER_WEEK));
-    const change = calculateChange(value, previousValue);
-    return { weekStart, date: weekReadings.at(-1).date, value, change };
+    return { weekStart, date: weekReadings.at(-1).date, value, previousValue };
   });
 }

@@ -75,9 +75,9 @@ test('weekly averages run from Monday to Sunday, and compare only adjacent weeks
   const readings = createReadings({ 5: 82, 6: 81, 12: 80, 21: 79 });
 
   expect(listWeeklyAverages(readings)).toEqual([
-    { weekStart: '2026-06-29', date: '2026-07-05', value: 82, change: null },
-    { weekStart: '2026-07-06', date: '2026-07-12', value: 80.5, change: -1.5 },
-    { weekStart: '2026-07-20', date: '2026-07-21', value: 79, change: null },
+    { weekStart: '2026-06-29', date: '2026-07-05', value: 82, previousValue: null },
+    { weekStart: '2026-07-06', date: '2026-07-12', value: 80.5, previousValue: 82 },
+    { weekStart: '2026-07-20', date: '2026-07-21', value: 79, previousValue: null },
   ]);
 });
 

@@ -29,7 +29,7 @@ test('the first weekly average covers its whole week', async () => {
   expect(weight.weeklyAverages[0]).toMatchObject({
     weekStart: '2026-12-14',
     value: 81.5,
-    change: -1.5,
+    previousValue: 83,
   });
 });
 

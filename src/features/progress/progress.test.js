@@ -34,6 +34,16 @@ describe('charts', () => {
     expect(screen.getAllByText('−0.5 kg')).toHaveLength(4);
   });
 
+  test('a week’s change is the difference between the averages as they are shown', async () => {
+    const context = await createOnboardedContext();
+    await addWeights(context, { '2026-12-31': [80.44, 87], '2027-01-07': [80.16, 86] });
+
+    await openProgress(context);
+
+    // 80.4 kg, 80.2 kg and the onboarding weight of 80.0 kg.
+    expect(screen.getAllByText('−0.2 kg')).toHaveLength(2);
+  });
+
   test('a longer range includes older readings', async () => {
     await openProgress(await createWeeklyContext());
 

@@ -1,4 +1,5 @@
 // `dimension` is 'weight' or 'length', and `metricValue` is in kg or cm.
+import round from 'lodash/round';
 import { formatFeetAndInches } from '@/domain/height';
 import { formatCompactNumber, formatNumber, formatSignedNumber } from '@/domain/numbers';
 import { convertFromMetric, getUnitSymbol } from '@/domain/units';
@@ -13,6 +14,13 @@ export function formatMeasure(metricValue, dimension, units) {
 export function formatMeasureChange(metricValue, dimension, units) {
   const value = convertFromMetric(metricValue, dimension, units);
   return `${formatSignedNumber(value, 1)} ${getUnitSymbol(dimension, units)}`;
+}
+
+/** Formats the difference between two values as formatMeasure shows them, so that the figures add up. */
+export function formatMeasureDifference(metricValue, earlierMetricValue, dimension, units) {
+  const roundAsShown = (value) => round(convertFromMetric(value, dimension, units), 1);
+  const difference = roundAsShown(metricValue) - roundAsShown(earlierMetricValue);
+  return `${formatSignedNumber(difference, 1)} ${getUnitSymbol(dimension, units)}`;
 }
 
 /** "182.5 cm", "6 ft 0 in" */

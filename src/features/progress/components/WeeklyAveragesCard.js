@@ -6,7 +6,7 @@ import { RowGroup } from '@/shared/components/RowGroup';
 import { SectionLabel } from '@/shared/components/SectionLabel';
 import { Text } from '@/shared/components/Text';
 import { formatDateRange } from '@/shared/format/dates';
-import { formatMeasure, formatMeasureChange } from '@/shared/format/measures';
+import { formatMeasure, formatMeasureDifference } from '@/shared/format/measures';
 import { useCurrentDate } from '@/shared/hooks/useCalendar';
 import { useLayoutMode } from '@/shared/hooks/useLayoutMode';
 import { useUnits } from '@/shared/hooks/useProfile';
@@ -18,7 +18,7 @@ function WeekRow({ weightAverage, waistAverage }) {
   const currentDate = useCurrentDate();
   const units = useUnits();
   const { isLargeText } = useLayoutMode();
-  const { weekStart, value, change } = weightAverage;
+  const { weekStart, value, previousValue } = weightAverage;
   const align = isLargeText ? 'left' : 'right';
 
   return (
@@ -35,9 +35,9 @@ function WeekRow({ weightAverage, waistAverage }) {
         <Text variant="figure" align={align}>
           {formatMeasure(value, 'weight', units)}
         </Text>
-        {change !== null && (
+        {previousValue !== null && (
           <Text variant="figureSmall" color={colors.body} align={align}>
-            {formatMeasureChange(change, 'weight', units)}
+            {formatMeasureDifference(value, previousValue, 'weight', units)}
           </Text>
         )}
       </View>
