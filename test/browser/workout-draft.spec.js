@@ -35,7 +35,7 @@ test('three sets are resumed after a reload', async ({ page }) => {
   await page.getByText('No history yet').waitFor();
 
   await page.reload();
-  await press(page, 'Start workout');
+  await press(page, 'Resume workout');
 
   for (const [index, [weightText, repsText]] of sets.entries()) {
     await expect(page.getByLabel(`Squat set ${index + 1} weight`)).toHaveValue(weightText);

@@ -286,7 +286,7 @@ test('edge case, Units: 100 kg × 5 is 220.5 lb with a 1RM of 257.2 lb', async (
 test('edge case, Double tap: Finish pressed twice during a 500 ms write finishes once', async () => {
   await addDraft(context, { sets: LOWER.sets });
   const { platform } = await launchApp(context);
-  await press('Start workout');
+  await press('Resume workout');
   delayWrites(500);
 
   await press('Finish');

@@ -51,7 +51,7 @@ async function repeatLastWeek() {
 async function resumeDraft(sets) {
   await addDraft(context, { sets });
   await launchApp(context);
-  await press('Start workout');
+  await press(/^(Start|Resume) workout$/);
 }
 
 /** Returns the labels of the inputs on which the native mock's `methodName` ran during `action`. */
@@ -287,7 +287,7 @@ describe('leaving a draft', () => {
     await press('Back');
 
     expect(getDialog()).toBeUndefined();
-    expect(getControl('Start workout')).toBeOnTheScreen();
+    expect(getControl('Resume workout')).toBeOnTheScreen();
   });
 
   test('a blank draft leaves no trace', async () => {

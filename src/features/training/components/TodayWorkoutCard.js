@@ -57,6 +57,8 @@ export function TodayWorkoutCard({ date }) {
   const workout = draft ?? day?.workouts[0];
   const { title, caption } = describeDay(day, workout, currentDate);
   const verb = date > currentDate ? 'Plan' : 'Start';
+  const isInProgress = draft && getWorkoutPhase(draft, currentDate) === 'inProgress';
+  const buttonText = isInProgress ? 'Resume' : verb;
   const Summary = workout ? Touchable : View;
 
   async function resumeOrStart() {
@@ -83,8 +85,8 @@ export function TodayWorkoutCard({ date }) {
       <Button
         variant="tinted"
         accent={colors.training}
-        label={isNarrow ? verb : `${verb} workout`}
-        aria-label={`${verb} workout`}
+        label={isNarrow || isInProgress ? buttonText : `${buttonText} workout`}
+        aria-label={`${buttonText} workout`}
         disabled={!day}
         onPress={resumeOrStart}
       />
