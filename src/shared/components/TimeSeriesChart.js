@@ -8,6 +8,7 @@ import { formatDate, formatShortDate, formatWeekdayDate } from '../format/dates'
 import { useCurrentDate } from '../hooks/useCalendar';
 import { colors, spacing } from '../theme';
 import { calculateTicks, createScale, positionPoints } from './chartGeometry';
+import { ChartTooltip } from './ChartTooltip';
 import { SeriesDrawing } from './SeriesDrawing';
 import { Text } from './Text';
 
@@ -39,7 +40,7 @@ function calculateLayout({ series, startDate, endDate, minSpan, width, height })
 
 /**
  * A chart of values by date from `startDate` through `endDate`. Touching it shows the nearest
- * date's values in place of the legend. `summary` is what a screen reader says.
+ * date, and its values in place of the legend. `summary` is what a screen reader says.
  *
  * Each of `series` is `{ label, color, kind: 'line' | 'dashed' | 'dots', points, maxGapDays?,
  * hasMarkers? }`, and `points` are `{ date, value }`, oldest first, in the user's unit. At least
@@ -84,9 +85,6 @@ export function TimeSeriesChart({
   return (
     <View style={styles.chart}>
       <View style={styles.legend}>
-        {inspectedPoints.length > 0 && (
-          <Text variant="captionStrong">{formatWeekdayDate(inspectedDate, currentDate)}</Text>
-        )}
         {inspectedPoints.map(({ label, color, value }) => (
           <Text key={label} variant="caption" color={color}>
             {label} {formatValue(value)}
@@ -149,6 +147,15 @@ export function TimeSeriesChart({
             {formatCompactNumber(value)}
           </Text>
         ))}
+        {inspectedPoints.length > 0 && (
+          <ChartTooltip
+            text={formatWeekdayDate(inspectedDate, currentDate)}
+            x={inspectedPoints[0].x}
+            y={inspectedPoints[0].y}
+            chartWidth={width}
+            chartHeight={height}
+          />
+        )}
       </View>
 
       <View aria-hidden style={[styles.dateAxis, axisDates.length === 1 && styles.singleDate]}>
