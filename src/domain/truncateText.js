@@ -9,7 +9,10 @@ export function truncateText(text, maxLength = MAX_QUOTED_LENGTH) {
   if (text.length <= maxLength) {
     return text;
   }
-  return `${text.slice(0, maxLength - 1).replace(TRAILING_HIGH_SURROGATE, '')}…`;
+  return `${text
+    .slice(0, maxLength - 1)
+    .replace(TRAILING_HIGH_SURROGATE, '')
+    .trimEnd()}…`;
 }
 
 export function truncateName(text = '') {

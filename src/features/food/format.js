@@ -1,6 +1,7 @@
 import { MEAL_LABELS } from '@/domain/meals';
 import { formatCount, formatNumber } from '@/domain/numbers';
 import { formatPortion } from '@/domain/servings';
+import { truncateText } from '@/domain/truncateText';
 import { colors } from '@/shared/theme';
 import { joinParts } from '@/shared/format/text';
 
@@ -18,29 +19,23 @@ export function formatMeal(meal) {
 }
 
 /** Shortens a long food name for a button or a toast. */
-export function truncateName(name) {
-  const characters = [...name];
-  if (characters.length <= MAX_SHORT_NAME_LENGTH) {
-    return name;
-  }
-  const start = characters.slice(0, MAX_SHORT_NAME_LENGTH - 1).join('');
-  return `${start.trimEnd()}…`;
+export function truncateFoodName(name) {
+  return truncateText(name, MAX_SHORT_NAME_LENGTH);
 }
 
 /** "Added Oats to lunch", "Added 3 foods to lunch" */
 export function describeAddedEntries(entries) {
   const subject =
-    entries.length === 1 ? truncateName(entries[0].name) : formatCount(entries.length, 'food');
+    entries.length === 1 ? truncateFoodName(entries[0].name) : formatCount(entries.length, 'food');
   return `Added ${subject} to ${formatMeal(entries[0].meal)}`;
 }
 
-// The no-break space keeps a figure and its unit on one line.
 export function formatKcal(kcal) {
-  return `${formatNumber(kcal)}\u00a0kcal`;
+  return `${formatNumber(kcal)} kcal`;
 }
 
 export function formatGrams(grams) {
-  return `${formatNumber(grams)}\u00a0g`;
+  return `${formatNumber(grams)} g`;
 }
 
 /** "2 × 40 g · 300 kcal · 10 g protein" for a food or an entry with `servings`. */

@@ -11,7 +11,7 @@ import { useCurrentDate } from '@/shared/hooks/useCalendar';
 import { useLayoutMode } from '@/shared/hooks/useLayoutMode';
 import { selectCurrentHour } from '@/shared/state/calendarSlice';
 import { colors, radii, sizes, spacing, surfaces } from '@/shared/theme';
-import { formatMeal, truncateName } from '../format';
+import { formatMeal, truncateFoodName } from '../format';
 import { useLogUsualFood } from '../hooks/useLogUsualFood';
 
 function UsualFoodButtons({ foods, date }) {
@@ -29,7 +29,7 @@ function UsualFoodButtons({ foods, date }) {
           variant="neutral"
           icon={Plus}
           accent={colors.calories}
-          label={truncateName(food.name)}
+          label={truncateFoodName(food.name)}
           aria-label={`Add ${food.name} to ${formatMeal(food.meal)}, ${formatPortion(food)}`}
           ignoresDoubleTap
           onPress={() => logUsualFood(food)}

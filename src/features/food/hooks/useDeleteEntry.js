@@ -3,7 +3,7 @@ import { foodEntriesApi } from '@/api/foodEntries';
 import { usePlatform } from '@/shared/hooks/usePlatform';
 import { useToast } from '@/shared/hooks/useToast';
 import { useUntrackedWrite } from '@/shared/hooks/useUntrackedWrite';
-import { truncateName } from '../format';
+import { truncateFoodName } from '../format';
 
 /** Returns a stable `deleteEntry(entry)`, which offers Undo and resolves with whether it succeeded. */
 export function useDeleteEntry() {
@@ -18,7 +18,7 @@ export function useDeleteEntry() {
       if (data?.entries.length > 0) {
         haptics.notifyDeleted();
         const undo = { endpointName: 'restoreEntries', argument: data };
-        showToast({ message: `Deleted ${truncateName(entry.name)}`, undo });
+        showToast({ message: `Deleted ${truncateFoodName(entry.name)}`, undo });
       }
       return !error;
     },

@@ -10,7 +10,7 @@ import { usePlatform } from '@/shared/hooks/usePlatform';
 import { useToast } from '@/shared/hooks/useToast';
 import { colors } from '@/shared/theme';
 import { FoodFields } from '../components/FoodFields';
-import { truncateName } from '../format';
+import { truncateFoodName } from '../format';
 import { useFoodForm } from '../hooks/useFoodForm';
 
 /** Edits `route.params.food`, or creates a food when that is undefined. */
@@ -38,7 +38,7 @@ export function FoodEditorScreen({ route }) {
     if (data) {
       haptics.notifyDeleted();
       const undo = { endpointName: 'restoreFood', argument: data };
-      showToast({ message: `Deleted ${truncateName(food.name)}`, undo });
+      showToast({ message: `Deleted ${truncateFoodName(food.name)}`, undo });
       leaveScreen();
     }
   }

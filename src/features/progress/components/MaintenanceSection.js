@@ -39,8 +39,7 @@ export function MaintenanceSection() {
           {profile.measuredMaintenanceKcal !== null && (
             <>
               <Notice icon={Check}>
-                Your plan uses a measured maintenance of{' '}
-                {formatMaintenance(profile.measuredMaintenanceKcal)} kcal.
+                {`Your plan uses a measured maintenance of ${formatMaintenance(profile.measuredMaintenanceKcal)} kcal.`}
               </Notice>
               <Button
                 variant="neutral"

@@ -17,6 +17,7 @@ import { Screen } from '@/shared/components/Screen';
 import { SectionLabel } from '@/shared/components/SectionLabel';
 import { Text } from '@/shared/components/Text';
 import { formatMeasure } from '@/shared/format/measures';
+import { bindUnits } from '@/shared/format/text';
 import { useCurrentDate } from '@/shared/hooks/useCalendar';
 import { useProfile } from '@/shared/hooks/useProfile';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
@@ -106,7 +107,7 @@ function TargetForm({ header, planBasis }) {
         <Text variant="caption">
           Your own targets hold until you clear them or change your goal. Calculated ones update
           when your weight moves more than{' '}
-          {formatMeasure(RECALCULATION_THRESHOLD_KG, 'weight', profile.units)}.
+          {bindUnits(formatMeasure(RECALCULATION_THRESHOLD_KG, 'weight', profile.units))}.
         </Text>
         {referenceProteinG !== null && (
           <>

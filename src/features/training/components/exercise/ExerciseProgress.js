@@ -45,7 +45,7 @@ function TopSetTile({ topSet, units }) {
   ) : (
     <FigureTile
       value={formatSetWeight(topSet.weightKg, units)}
-      label={`Top set ×\u00a0${topSet.reps}`}
+      label={`Top set × ${topSet.reps}`}
     />
   );
 }
