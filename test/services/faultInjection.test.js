@@ -65,7 +65,7 @@ test('every mutation endpoint has a case', () => {
 });
 
 test.each(CASES)(
-  '$name changes nothing when any one statement fails (case %#)',
+  '$name changes nothing when any one statement fails (case $#)',
   async ({ name, createContext = createPopulatedContext, createArgument }) => {
     const context = await createContext();
     const argument = await createArgument(context);
