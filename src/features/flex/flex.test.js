@@ -215,7 +215,7 @@ describe('a planned event', () => {
     expect(getDialog().message).toMatch(/^This removes all its adjustments/);
     await answerDialog('Cancel occasion');
 
-    expect(screen.getByText('Mon 18 Jan · Cancelled')).toBeOnTheScreen();
+    expect(screen.getByText('Cancelled · 18 Jan')).toBeOnTheScreen();
     await press('Back');
     expect(screen.getByLabelText(/^Calories: 0 of 2,210 kcal/)).toBeOnTheScreen();
   });
@@ -248,7 +248,7 @@ describe('a planned event', () => {
     await resumeApp('2027-01-19T07:00');
     await press(/^Flex occasions/);
 
-    expect(screen.getByText('Mon 18 Jan · Done')).toBeOnTheScreen();
+    expect(screen.getByText('Done · 18 Jan')).toBeOnTheScreen();
     expect(await readEvents(context)).toMatchObject([{ status: 'done' }]);
   });
 });

@@ -189,7 +189,7 @@ describe('a review', () => {
 
     expect(screen.getByText('−2.2 lb')).toBeOnTheScreen();
     expect(screen.getByText('176.4 lb')).toBeOnTheScreen();
-    expect(screen.getByText('−1.0 in on the week before')).toBeOnTheScreen();
+    expect(screen.getByText('−1.0 in vs the week before')).toBeOnTheScreen();
   });
 });
 

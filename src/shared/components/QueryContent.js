@@ -1,18 +1,19 @@
 import { StyleSheet, View } from 'react-native';
-import { surfaces } from '../theme';
+import { colors, radii, spacing, surfaces } from '../theme';
 import { Button } from './Button';
 import { Card } from './Card';
 import { ErrorMessage } from './ErrorMessage';
 
-/** An empty card that holds the place of content that is loading. */
+const SKELETON_LINE_WIDTHS = ['40%', '70%'];
+
+/** A card with blank lines, shown at `height` while its content loads. */
 export function Skeleton({ height }) {
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Loading"
-      style={[styles.skeleton, { height }]}
-    />
+    <View accessible role="progressbar" aria-label="Loading" style={[styles.skeleton, { height }]}>
+      {SKELETON_LINE_WIDTHS.map((width) => (
+        <View key={width} style={[styles.skeletonLine, { width }]} />
+      ))}
+    </View>
   );
 }
 
@@ -39,6 +40,7 @@ export function QueryContent({ query, skeletonHeight = 160, children }) {
 }
 
 const styles = StyleSheet.create({
-  skeleton: surfaces.card,
+  skeleton: { ...surfaces.card, gap: spacing.lg, overflow: 'hidden', padding: spacing.lg },
+  skeletonLine: { backgroundColor: colors.input, borderRadius: radii.full, height: spacing.md },
   error: { flexGrow: 1, justifyContent: 'space-between' },
 });

@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     flexShrink: 1,
     marginTop: -DRAG_AREA_HEIGHT,
+    paddingBottom: spacing.md,
     zIndex: -1,
   },
   handle: {
@@ -80,8 +81,8 @@ const styles = StyleSheet.create({
     marginVertical: (DRAG_AREA_HEIGHT - 5) / 2,
     width: 36,
   },
-  content: { gap: spacing.md, paddingBottom: spacing.lg, paddingHorizontal: spacing.page },
+  content: { gap: spacing.md, paddingBottom: spacing.sm, paddingHorizontal: spacing.page },
   header: { alignItems: 'flex-start', flexDirection: 'row', gap: spacing.md },
   titles: { alignSelf: 'center', flex: 1 },
-  footer: { gap: spacing.sm, paddingBottom: spacing.md, paddingHorizontal: spacing.page },
+  footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: spacing.page },
 });

@@ -108,5 +108,5 @@ const styles = StyleSheet.create({
   label: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
   flexible: { flex: 1 },
   dot: { borderRadius: radii.full, height: spacing.sm, width: spacing.sm },
-  cell: { minWidth: 72, textAlign: 'right' },
+  cell: { minWidth: 66, textAlign: 'right' },
 });

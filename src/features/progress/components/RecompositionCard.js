@@ -46,7 +46,8 @@ function listDataNotes({ range, weight, waist, strength }) {
 
   return [
     ...lateChanges.map(
-      ({ name, change }) => `${name} is since ${formatShortDate(change.startDate, range.endDate)}.`,
+      ({ name, change }) =>
+        `${name} change is since ${formatShortDate(change.startDate, range.endDate)}.`,
     ),
     missingNames.length > 0 &&
       `${subject} a recent reading and one at least ${spanText} before it.`,

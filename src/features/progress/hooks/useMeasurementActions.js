@@ -18,7 +18,7 @@ export function useMeasurementActions() {
   const formatWeight = ({ weightKg }) => formatMeasure(weightKg, 'weight', units);
 
   function announceResult(message, { targetChange, undo }) {
-    const explanation = targetChange ? ` ${describeTargetChange(targetChange, units)}` : '';
+    const explanation = targetChange ? `. ${describeTargetChange(targetChange, units)}` : '';
     showToast({ message: `${message}${explanation}`, undo });
   }
 
@@ -43,7 +43,7 @@ export function useMeasurementActions() {
       return isConfirmed && saveMeasurement({ id, input, replaceExisting: true });
     }
     haptics.notifyLogged();
-    announceResult(`Saved ${formatWeight(input)}.`, { targetChange: data.targetChange });
+    announceResult(`Saved ${formatWeight(input)}`, { targetChange: data.targetChange });
     return true;
   }
 
@@ -53,7 +53,7 @@ export function useMeasurementActions() {
       return false;
     }
     haptics.notifyDeleted();
-    announceResult(`Deleted ${formatWeight(data.measurement)}.`, {
+    announceResult(`Deleted ${formatWeight(data.measurement)}`, {
       targetChange: data.targetChange,
       undo: { endpointName: 'restoreMeasurement', argument: data.measurement },
     });

@@ -53,7 +53,7 @@ export function WeekFigures({ review }) {
             title="Average waist"
             subtitle={
               waistChangeCm !== null &&
-              `${formatMeasureChange(waistChangeCm, 'length', units)} on the week before`
+              `${formatMeasureChange(waistChangeCm, 'length', units)} vs the week before`
             }
             value={formatMeasure(avgWaistCm, 'length', units)}
           />
