@@ -5,7 +5,6 @@ import {
   getControl,
   openTab,
   press,
-  stallStatements,
 } from '@test/browser/support/actions';
 
 const openProgress = (page) => openTab(page, 'Progress');
@@ -90,18 +89,14 @@ export const scenes = [
   {
     name: 'progress-loading',
     data: '12-weeks',
-    async run(page) {
-      await stallStatements(page, /FROM measurements WHERE date BETWEEN/);
-      await openProgress(page);
-    },
+    initScript: 'window.stalledSqlPattern = /FROM measurements WHERE date BETWEEN/',
+    run: openProgress,
   },
   {
     name: 'progress-read-failure',
     data: '12-weeks',
-    async run(page) {
-      await failStatements(page, /FROM measurements WHERE date BETWEEN/);
-      await openProgress(page);
-    },
+    initScript: 'window.failedSqlPattern = /FROM measurements WHERE date BETWEEN/',
+    run: openProgress,
   },
   { name: 'measurements', data: '12-weeks', run: openMeasurements },
   {
