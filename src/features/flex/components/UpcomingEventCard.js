@@ -9,7 +9,6 @@ import { Notice } from '@/shared/components/Notice';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { formatDateRange, formatWeekdayDate, getRelativeDayName } from '@/shared/format/dates';
-import { preventLineBreaks } from '@/shared/format/text';
 import { useCurrentDate } from '@/shared/hooks/useCalendar';
 import { ROUTES } from '@/shared/routes';
 import { colors, spacing } from '@/shared/theme';
@@ -29,7 +28,7 @@ export function UpcomingEventCard({ event }) {
     reductions.length > 1
       ? formatDateRange(reductions[0].date, reductions.at(-1).date, currentDate)
       : formatWeekdayDate(reductions[0].date, currentDate);
-  const plan = `${describeReductions(reductions)}, ${preventLineBreaks(reductionDates)}`;
+  const plan = `${describeReductions(reductions)}, ${reductionDates}`;
   const shortfall = describeShortfall(event);
 
   return (
