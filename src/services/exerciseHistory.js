@@ -1,46 +1,40 @@
 // What an exercise's completed workouts hold. `workoutKey` is a workout's `{ date, createdAt, id }`.
 import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
 import { calculateBests, findBestSet, findTopSet } from '@/domain/strength';
-import { listWorkoutsWithExercise } from '@/storage/repositories/workouts';
+import { listPreviousSets, listWorkoutsWithExercise } from '@/storage/repositories/workouts';
 import {
   listAllExerciseSets,
   listExerciseSetsInWorkouts,
 } from '@/storage/repositories/workoutSets';
 import { createWorkoutPage, WORKOUT_PAGE_SIZE } from './workoutLog';
 
-/** Returns the workouts of listWorkoutsWithExercise, each with its `sets` of that exercise. */
-async function readHistory(connection, { exerciseId, beforeKey, limit }) {
-  const workouts = await listWorkoutsWithExercise(connection, { exerciseId, beforeKey, limit });
-  const workoutIds = workouts.map(({ id }) => id);
-  const sets = await listExerciseSetsInWorkouts(connection, exerciseId, workoutIds);
-  const setsByWorkoutId = groupBy(sets, 'workoutId');
-  return workouts.map((workout) => ({ ...workout, sets: setsByWorkoutId[workout.id] }));
-}
-
 /** Returns, keyed by exercise id, its sets in the last workout that has it before `workoutKey`. */
 export async function readPreviousSets(connection, workoutKey, exerciseIds) {
-  const setsByExerciseId = {};
-  for (const exerciseId of exerciseIds) {
-    const [workout] = await readHistory(connection, {
-      exerciseId,
-      beforeKey: workoutKey,
-      limit: 1,
-    });
-    setsByExerciseId[exerciseId] = workout?.sets ?? [];
-  }
-  return setsByExerciseId;
+  const sets = await listPreviousSets(connection, workoutKey, exerciseIds);
+  const setsByExerciseId = groupBy(sortBy(sets, 'position'), 'exerciseId');
+  return Object.fromEntries(exerciseIds.map((id) => [id, setsByExerciseId[id] ?? []]));
 }
 
 export function getPreviousSets({ database }, { workoutKey, exerciseIds }) {
   return database.runRead((connection) => readPreviousSets(connection, workoutKey, exerciseIds));
 }
 
+/** Returns a page of the exercise's completed workouts, each with its `sets` of that exercise. */
 export function listExerciseHistory({ database }, { exerciseId, cursor }) {
-  return database.runRead(async (connection) =>
-    createWorkoutPage(
-      await readHistory(connection, { exerciseId, beforeKey: cursor, limit: WORKOUT_PAGE_SIZE }),
-    ),
-  );
+  return database.runRead(async (connection) => {
+    const workouts = await listWorkoutsWithExercise(connection, {
+      exerciseId,
+      beforeKey: cursor,
+      limit: WORKOUT_PAGE_SIZE,
+    });
+    const workoutIds = workouts.map(({ id }) => id);
+    const sets = await listExerciseSetsInWorkouts(connection, exerciseId, workoutIds);
+    const setsByWorkoutId = groupBy(sets, 'workoutId');
+    return createWorkoutPage(
+      workouts.map((workout) => ({ ...workout, sets: setsByWorkoutId[workout.id] })),
+    );
+  });
 }
 
 /**

@@ -36,6 +36,26 @@ test('a workout that moves to a later date is not its own last time', async () =
   expect(await readPreviousWeights({ ...middleWorkout, date: '2027-01-09' })).toEqual([90]);
 });
 
+test('each exercise has its own last time, with its sets in order', async () => {
+  const { workout, sets } = await addDraft(context, {
+    date: '2027-01-08',
+    sets: [
+      ['Squat', 100, 5],
+      ['Dip', 0, 8],
+      ['Curl', 20, 10],
+    ],
+  });
+  const exerciseIds = sets.map((set) => set.exerciseId);
+
+  const previousSets = await getPreviousSets(context, { workoutKey: workout, exerciseIds });
+
+  expect(exerciseIds.map((id) => previousSets[id].map((set) => set.weightKg))).toEqual([
+    [100, 60],
+    [0],
+    [],
+  ]);
+});
+
 test('the history lists the sets of completed workouts, newest first', async () => {
   const { items } = await listExerciseHistory(context, { exerciseId, cursor: null });
 

@@ -2,6 +2,7 @@
 import { insertRow, updateRow } from '../rows';
 
 const NEWEST_FIRST = 'ORDER BY date DESC, createdAt DESC, id DESC';
+const COMPLETED_BEFORE_KEY = "status = 'completed' AND (date, createdAt, id) < (?, ?, ?)";
 // Sorts after every stored key.
 const MAX_WORKOUT_KEY = { date: '9999', createdAt: '', id: '' };
 
@@ -50,21 +51,38 @@ export function listLatestWorkoutSummaries(connection, { status, endDate, limit 
   return listSummaries(connection, { condition: 'status = ? AND date <= ?', parameters, limit });
 }
 
-/**
- * Returns the keys of up to `limit` completed workouts that have an exercise, newest
- * first, that precede `beforeKey` if it is not null. The workout `beforeKey.id` is never one.
- */
+/** Returns the keys of up to `limit` completed workouts that have an exercise, newest first. */
 export function listWorkoutsWithExercise(connection, { exerciseId, beforeKey, limit }) {
-  const [date, createdAt, id] = listKeyParameters(beforeKey);
-  // The index supplies the order, so the search ends at `limit`. For an exercise that no other
-  // workout has, a limit of 0 avoids visiting every workout.
+  // The index supplies the order, so the search ends at `limit`. For an exercise without sets, a
+  // limit of 0 avoids visiting every workout.
   return connection.getAllAsync(
-    `SELECT id, date, createdAt FROM workouts
-     WHERE status = 'completed' AND (date, createdAt, id) < (?, ?, ?) AND id <> ?
+    `SELECT id, date, createdAt FROM workouts WHERE ${COMPLETED_BEFORE_KEY}
        AND EXISTS (SELECT 1 FROM workoutSets WHERE exerciseId = ? AND workoutId = workouts.id)
      ${NEWEST_FIRST}
-     LIMIT iif(EXISTS (SELECT 1 FROM workoutSets WHERE exerciseId = ? AND workoutId <> ?), ?, 0)`,
-    [date, createdAt, id, id, exerciseId, exerciseId, id, limit],
+     LIMIT iif(EXISTS (SELECT 1 FROM workoutSets WHERE exerciseId = ?), ?, 0)`,
+    [...listKeyParameters(beforeKey), exerciseId, exerciseId, limit],
+  );
+}
+
+/**
+ * Returns, unordered, the sets of each of `exerciseIds` in the last completed workout that has it before
+ * `workoutKey`. The workout `workoutKey.id` is never that one.
+ */
+export function listPreviousSets(connection, workoutKey, exerciseIds) {
+  // The outer condition avoids visiting every workout for an exercise that no other workout has.
+  return connection.getAllAsync(
+    `WITH previous AS MATERIALIZED (
+       SELECT value AS exerciseId, (
+         SELECT id FROM workouts WHERE ${COMPLETED_BEFORE_KEY} AND id <> ?
+           AND EXISTS (SELECT 1 FROM workoutSets WHERE exerciseId = value AND workoutId = workouts.id)
+         ${NEWEST_FIRST} LIMIT 1
+       ) AS workoutId
+       FROM json_each(?)
+       WHERE EXISTS (SELECT 1 FROM workoutSets WHERE exerciseId = value AND workoutSets.workoutId <> ?)
+     )
+     SELECT exerciseId, position, weightKg, reps
+     FROM previous CROSS JOIN workoutSets USING (exerciseId, workoutId)`,
+    [...listKeyParameters(workoutKey), workoutKey.id, JSON.stringify(exerciseIds), workoutKey.id],
   );
 }
 
