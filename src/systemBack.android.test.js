@@ -11,7 +11,12 @@ import {
   pressSystemBack,
 } from '@test/support/app';
 import { OATS, seedEntry } from '@test/support/foodData';
-import { createOnboardedContext, readAllTables } from '@test/support/serviceContext';
+import { answerOnboarding } from '@test/support/onboarding';
+import {
+  createEmptyContext,
+  createOnboardedContext,
+  readAllTables,
+} from '@test/support/serviceContext';
 import { addWorkout } from '@test/support/trainingFixtures';
 
 const WORKOUT_ROW = /^Lower, Monday/;
@@ -123,4 +128,13 @@ test('Back on another tab opens Today', async () => {
   await pressSystemBack();
 
   expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+});
+
+test('Back in onboarding returns to the previous step with its answer', async () => {
+  await launchApp(await createEmptyContext());
+  await answerOnboarding();
+
+  await pressSystemBack();
+
+  expect(getControl(/^Lose fat,/)).toBeChecked();
 });

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 import { useCompleteOnboardingMutation } from '@/api/profile';
 import { QUANTITIES } from '@/domain/quantities';
 import {
@@ -34,6 +34,9 @@ export function OnboardingScreen() {
 
   useFocusEffect(
     useCallback(() => {
+      if (Platform.OS !== 'android') {
+        return undefined;
+      }
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         setStepIndex(Math.max(WELCOME_INDEX, stepIndex - 1));
         return stepIndex !== WELCOME_INDEX;
