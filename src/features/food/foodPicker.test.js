@@ -84,6 +84,18 @@ describe('on first use', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
   });
 
+  test('two new foods can be added in one visit', async () => {
+    for (const name of ['Skyr', 'Honey']) {
+      await fillNewFood({ Name: name, Calories: '90' });
+      await press('Continue');
+      await press('Add to lunch');
+    }
+
+    await press('Done · 2 added · 180 kcal');
+
+    expect(screen.getByLabelText(/^Lunch total: 180 kcal/)).toBeOnTheScreen();
+  });
+
   test('the New form shows an error for each invalid field', async () => {
     await fillNewFood({ Calories: '5001', Fat: '1e3' });
 
