@@ -1,6 +1,7 @@
 export const NO_BREAK_SPACE = '\u00a0';
 
-const UNIT_PATTERN = /(\d) (?=(?:kcal|k?g|lb|cm|in|ft|ml|days?|weeks?|[A-Z][a-z]{2})\b)/g;
+const UNIT_PATTERN =
+  /(\d) (?=(?:kcal|k?g|lb|cm|in|ft|ml|days?|weeks?|sets?|reps?|workouts?|[A-Z][a-z]{2})\b)/g;
 
 /** Keeps a figure on one line with its unit or month, and a multiplication sign with its factor. */
 export function bindUnits(text) {
