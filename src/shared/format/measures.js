@@ -10,17 +10,20 @@ export function formatMeasure(metricValue, dimension, units) {
   return `${formatNumber(value, 1)} ${getUnitSymbol(dimension, units)}`;
 }
 
+function formatConvertedChange(value, dimension, units) {
+  return `${formatSignedNumber(value, 1)} ${getUnitSymbol(dimension, units)}`;
+}
+
 /** "−0.4 kg", "+1.0 in" */
 export function formatMeasureChange(metricValue, dimension, units) {
-  const value = convertFromMetric(metricValue, dimension, units);
-  return `${formatSignedNumber(value, 1)} ${getUnitSymbol(dimension, units)}`;
+  return formatConvertedChange(convertFromMetric(metricValue, dimension, units), dimension, units);
 }
 
 /** Formats the difference between two values as formatMeasure shows them, so that the figures add up. */
 export function formatMeasureDifference(metricValue, earlierMetricValue, dimension, units) {
   const roundAsShown = (value) => round(convertFromMetric(value, dimension, units), 1);
   const difference = roundAsShown(metricValue) - roundAsShown(earlierMetricValue);
-  return `${formatSignedNumber(difference, 1)} ${getUnitSymbol(dimension, units)}`;
+  return formatConvertedChange(difference, dimension, units);
 }
 
 /** "182.5 cm", "6 ft 0 in" */

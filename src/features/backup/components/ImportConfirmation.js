@@ -7,14 +7,12 @@ import { ScreenIntro } from '@/shared/components/ScreenIntro';
 import { StackHeader } from '@/shared/components/StackHeader';
 import { TaskProgress } from '@/shared/components/TaskProgress';
 import { formatDate } from '@/shared/format/dates';
+import { preventLineBreaks } from '@/shared/format/text';
 import { useProfile } from '@/shared/hooks/useProfile';
 import { colors, spacing } from '@/shared/theme';
 import { useDataReplacement } from '../hooks/useDataReplacement';
 import { ExportFirstButton } from './ExportFirstButton';
 import { RecordCounts, StoredRecordCounts } from './RecordCounts';
-
-// Non-breaking spaces keep the date on one line of the title.
-const DATE_TOKENS = 'd\u00a0MMM\u00a0yyyy';
 
 /** Shows what the validated `backup` holds, and imports it once the user confirms. */
 export function ImportConfirmation({ backup, onCancel }) {
@@ -22,7 +20,9 @@ export function ImportConfirmation({ backup, onCancel }) {
   const [importBackup, progress] = useDataReplacement(backupApi.endpoints.importBackup, () => ({
     message: 'Backup imported.',
   }));
-  const exportDate = formatDate(DateTime.fromISO(backup.exportedAt).toISODate(), DATE_TOKENS);
+  const exportDate = preventLineBreaks(
+    formatDate(DateTime.fromISO(backup.exportedAt).toISODate(), 'd MMM yyyy'),
+  );
 
   const footer =
     progress !== null ? (
