@@ -10,7 +10,7 @@ test('a weight is typed straight after "Log weight"', async ({ page, previewUrl 
   await page.keyboard.type('82,6');
   await press(page, 'Save');
 
-  await expect(page.getByText('Saved 82.6 kg')).toBeVisible();
+  await expect(page.getByText('Saved 82.6 kg', { exact: true })).toBeVisible();
 });
 
 test('touching the end of the chart shows the trend of today', async ({ page, previewUrl }) => {
